@@ -1,0 +1,90 @@
+const DEV = {
+  group: ['**/dev/**', '**/__tests__/**'],
+  message: 'Shipped code must not import dev/ or tests.',
+};
+const FIREBASE = {
+  group: ['firebase', 'firebase/*'],
+  message: 'Firebase SDK calls belong in src/backend/.',
+};
+const NATIVE_ADAPTERS = {
+  group: ['**/platform/**/native*', '**/platform/**/Native*'],
+  message:
+    'Depend on the platform interface; an entry point passes the adapter.',
+};
+const SCREENS = {
+  group: ['**/screens/**'],
+  message: 'Only navigation imports screens.',
+};
+const USER_INTERFACE = {
+  group: [
+    '**/screens/**',
+    '**/components/**',
+    '**/hooks/**',
+    '**/navigation/**',
+  ],
+  message: 'This layer must not import the user interface.',
+};
+const REACT = {
+  group: ['react', 'react-native', 'react-native-*'],
+  message: 'This layer is plain TypeScript.',
+};
+const SERVICES = {
+  group: ['**/services/**', '**/store/**'],
+  message: 'Services and stores import this layer, not the reverse.',
+};
+const APP = {
+  group: ['**/src/**'],
+  message: 'The contract and the functions must not import the app.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    excludedFiles: ['*.test.ts', '*.test.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  env: { es2022: true },
+  ignorePatterns: ['functions/lib/', '.dev/', 'coverage/'],
+  rules: { curly: 'error', 'no-void': ['error', { allowAsStatement: true }] },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      excludedFiles: ['*.test.ts', '*.test.tsx', '__tests__/**'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+        '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    { files: ['__tests__/**'], env: { jest: true, node: true } },
+    restrictImports(['index.js'], [DEV]),
+    restrictImports(['App.tsx', 'src/**'], [DEV, FIREBASE, NATIVE_ADAPTERS]),
+    restrictImports(
+      ['src/components/**', 'src/hooks/**'],
+      [DEV, FIREBASE, NATIVE_ADAPTERS, SCREENS],
+    ),
+    restrictImports(
+      ['src/services/**', 'src/store/**'],
+      [DEV, FIREBASE, NATIVE_ADAPTERS, USER_INTERFACE, REACT],
+    ),
+    restrictImports(
+      ['src/backend/**'],
+      [DEV, NATIVE_ADAPTERS, USER_INTERFACE, REACT, SERVICES],
+    ),
+    restrictImports(
+      ['src/platform/**'],
+      [DEV, FIREBASE, USER_INTERFACE, SERVICES],
+    ),
+    restrictImports(['src/entry/**'], [DEV]),
+    restrictImports(['packages/**', 'functions/src/**'], [DEV, APP, REACT]),
+  ],
+};

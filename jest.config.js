@@ -1,0 +1,53 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.ts$': '@swc/jest' },
+  modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/functions/lib/'],
+};
+
+const reactNativeProject = {
+  preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/__tests__/support/setup.js',
+  ],
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|@dr.pogodin|@sayem314|standard-navigation|uuid))',
+  ],
+  modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+};
+
+// `emulator` and `acceptance` need the Firebase emulators; `npm run test:emulator` starts them.
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,packages,functions,dev}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'native',
+      testMatch: [
+        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/src/platform/**/*.test.ts',
+        '<rootDir>/__tests__/release/**/*.test.tsx',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: [
+        '<rootDir>/__tests__/{rules,functions,integration}/**/*.test.ts',
+      ],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/__tests__/acceptance/**/*.test.tsx'],
+    },
+  ],
+};

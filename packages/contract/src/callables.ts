@@ -1,0 +1,11 @@
+import type { MediaCallables } from './media';
+import type { SignInCallables } from './signIn';
+
+/** The request and response of every callable function, by name. */
+export type Callables = SignInCallables & MediaCallables;
+
+export type CallableName = keyof Callables;
+export type CallableRequest<Name extends CallableName> =
+  Callables[Name]['request'];
+export type CallableResponse<Name extends CallableName> =
+  Callables[Name]['response'];

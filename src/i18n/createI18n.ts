@@ -1,0 +1,41 @@
+import { LANGUAGES, type Language } from '@kerbline/contract';
+import { createInstance, type i18n } from 'i18next';
+import type { DeviceSettings, SettingsStore } from '../store/settingsStore';
+import { de } from './de';
+import { en } from './en';
+
+export function resolveLanguage(
+  setting: DeviceSettings['language'],
+  deviceLocales: string[],
+): Language {
+  if (setting !== 'system') {
+    return setting;
+  }
+  const supportedLanguages = deviceLocales.flatMap(locale =>
+    LANGUAGES.filter(language => locale.startsWith(language)),
+  );
+  return supportedLanguages[0] ?? 'en';
+}
+
+/** Creates an i18next instance that follows the language setting. */
+export function createI18n(
+  settings: SettingsStore,
+  deviceLocales: string[],
+): i18n {
+  const instance = createInstance();
+  void instance.init({
+    resources: { en, de },
+    lng: resolveLanguage(settings.getState().language, deviceLocales),
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders strings as text, so values need no HTML escaping.
+    interpolation: { escapeValue: false },
+  });
+  settings.subscribe(({ language }, previousSettings) => {
+    if (language !== previousSettings.language) {
+      void instance.changeLanguage(resolveLanguage(language, deviceLocales));
+    }
+  });
+  return instance;
+}

@@ -1,0 +1,3 @@
+import type { workOrders as english } from '../en/workOrders';
+
+export const workOrders: typeof english = {};

@@ -1,0 +1,3 @@
+export interface LifecycleState {
+  isForeground: boolean;
+}

@@ -1,5 +1,5 @@
 const nodeProject = {
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/__tests__/support/nodeEnvironment.js',
   transform: { '\\.ts$': '@swc/jest' },
   modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/functions/lib/'],
 };

@@ -1,8 +1,9 @@
 import type { MediaCallables } from './media';
 import type { SignInCallables } from './signIn';
+import type { WorkOrderCallables } from './workOrderMutation';
 
 /** The request and response of every callable function, by name. */
-export type Callables = SignInCallables & MediaCallables;
+export type Callables = SignInCallables & MediaCallables & WorkOrderCallables;
 
 export type CallableName = keyof Callables;
 export type CallableRequest<Name extends CallableName> =

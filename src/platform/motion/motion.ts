@@ -1,4 +1,4 @@
-/** The gravity vector in screen coordinates, in m/s². */
+/** The gravity vector in m/s², with x to the right of the screen and y to its top: upright is y = -9.81. */
 export interface Gravity {
   x: number;
   y: number;

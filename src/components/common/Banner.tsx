@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { radii, spacing, TONES, useTheme, type ToneName } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+interface BannerProps {
+  tone: ToneName;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline notice with an optional remedy. */
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { isNarrow } = useLayout();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View style={[styles.body, !isNarrow && styles.horizontal]}>
+        <View
+          accessible
+          role="alert"
+          style={[styles.texts, !isNarrow && styles.body]}
+        >
+          <Typography variant="label">{title}</Typography>
+          {message !== undefined && (
+            <Typography variant="caption">{message}</Typography>
+          )}
+        </View>
+        {action && (
+          <Button
+            variant="text"
+            size="small"
+            style={isNarrow && styles.actionBelow}
+            {...action}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.inset,
+  },
+  body: { flex: 1 },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { paddingVertical: 10 },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.sm,
+    marginTop: -spacing.md,
+  },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, sizes, spacing } from '../../theme';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The screen's main action. It stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** False for a map, camera or list, which fills the screen and applies the bottom inset itself. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of every screen outside the tabs: safe areas, keyboard avoidance and scrolling. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.scrollContent,
+            !footer && bottomPadding,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.column, styles.footer, bottomPadding]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    column: {
+      width: '100%',
+      maxWidth: sizes.maxContentWidth,
+      alignSelf: 'center',
+      paddingHorizontal: spacing.lg,
+    },
+    scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+    footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  }),
+);

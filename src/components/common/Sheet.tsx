@@ -1,0 +1,122 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { createStyleHook, radii, sizes, spacing } from '../../theme';
+import { RoundButton } from './RoundButton';
+import { Typography } from './Typography';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called when the user closes the sheet; the owner then sets `isVisible` to false. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+/** A modal bottom sheet as tall as its content. Text entry belongs on a screen, not in a sheet. */
+export function Sheet({
+  isVisible,
+  title,
+  subtitle,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useBackButton(isVisible, onClose);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const modal = modalRef;
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => modal.current?.dismiss();
+  }, [isVisible]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      topInset={insets.top + spacing.sm}
+      onDismiss={isVisible ? onClose : undefined}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{
+        marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
+      }}
+    >
+      <BottomSheetScrollView>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Typography role="heading" variant="heading">
+                {title}
+              </Typography>
+              {subtitle !== undefined && (
+                <Typography variant="caption" color="onSurfaceVariant">
+                  {subtitle}
+                </Typography>
+              )}
+            </View>
+            <RoundButton icon="xmark" label={t('close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    background: {
+      borderRadius: 0,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    handle: { width: 40, backgroundColor: colors.outline },
+    content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      marginBottom: spacing.xs,
+    },
+    titles: { flex: 1 },
+  }),
+);

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { sizes, spacing } from '../../theme';
+import { Card } from './Card';
+import { ToneIcon } from './ToneIcon';
+import { Typography } from './Typography';
+
+const ICONS = {
+  success: 'check',
+  info: 'info',
+  error: 'triangle-exclamation',
+} as const;
+type ToastTone = keyof typeof ICONS;
+
+export function showToast(tone: ToastTone, message: string): void {
+  Toast.show({ type: tone, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({
+  tone,
+  message,
+}: {
+  tone: ToastTone;
+  message?: string;
+}): ReactElement | null {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Card style={styles.toast}>
+      <ToneIcon name={ICONS[tone]} tone={tone} size={32} />
+      <Typography variant="label" style={styles.message}>
+        {message}
+      </Typography>
+    </Card>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
+  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
+  error: ({ text1 }) => <ToastCard tone="error" message={text1} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '92%',
+    maxWidth: sizes.maxContentWidth,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_WIDTH = 340;
+
+export interface Layout {
+  isLandscape: boolean;
+  /** A small phone or large text: content that normally shares a line should stack. */
+  isNarrow: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isLandscape: width > height,
+    isNarrow: width / fontScale < NARROW_WIDTH,
+  };
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RoundButton, Typography } from '../components/common';
+import { StorageProblemBanner } from '../components/header/StorageProblemBanner';
+import { useLayout } from '../hooks/useLayout';
+import { spacing } from '../theme';
+import type { MainTabRoutes } from '../types/navigation';
+
+/** The header above every tab. In landscape the upload bar shares the title's line. */
+export function MainHeader({
+  tabName,
+}: {
+  tabName: keyof MainTabRoutes;
+}): ReactElement {
+  const { t } = useTranslation(['common', 'settings']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const uploadBar = null;
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          marginTop: insets.top,
+          marginLeft: insets.left,
+          marginRight: insets.right,
+        },
+      ]}
+    >
+      <View style={styles.titleLine}>
+        <Typography role="heading" variant="title">
+          {t(`tabs.${tabName}`)}
+        </Typography>
+        <View style={styles.fill}>{isLandscape && uploadBar}</View>
+        <RoundButton
+          icon="gear"
+          label={t('settings:title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      {!isLandscape && uploadBar}
+      <StorageProblemBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: 10,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+export function NavigationRoot(): ReactElement {
+  const { isDark, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.background,
+        card: colors.surface,
+      },
+    }),
+    [isDark, colors],
+  );
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

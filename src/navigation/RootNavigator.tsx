@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useIsSignInRequired } from '../hooks/useIsSignInRequired';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import type { RootRoutes } from '../types/navigation';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** Every screen is pushed as a card: on iOS a native modal would cover the sheets and toasts. */
+export function RootNavigator(): ReactElement {
+  const isSignInRequired = useIsSignInRequired();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignInRequired ? (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="Main" component={MainTabs} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type MainTabRoutes = {
+  Assess: undefined;
+  Uploads: undefined;
+  WorkOrders: undefined;
+};
+
+export type RootRoutes = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  Main: NavigatorScreenParams<MainTabRoutes> | undefined;
+  Inspection: { inspectionId: string };
+  Settings: undefined;
+  Credits: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

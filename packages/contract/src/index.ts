@@ -9,6 +9,7 @@ export * from './media';
 export * from './membership';
 export * from './polyline';
 export * from './signIn';
+export * from './transcription';
 export * from './workOrder';
 export * from './workOrderCategory';
 export * from './workOrderEvent';

@@ -12,8 +12,8 @@ import { computeMeanGrade } from './grade';
 
 // Together these keep the overview under 40 kB.
 const MAX_LINE_COUNT = 300;
-const MAX_POSITION_COUNT = 2000;
-const MIN_TOLERANCE_M = 2;
+const SAMPLED_POSITION_COUNT = 3000;
+const TOLERANCE_M = 2;
 
 /** Consecutive segments that are drawn in one colour. */
 interface Run {
@@ -62,12 +62,17 @@ function buildBoundedRuns(segmentsByTrack: readonly Segment[][]): Run[] {
   }
 }
 
-/** Doubles the tolerance until the positions fit. */
-function simplifyLines(lines: LatLng[][], toleranceM: number): LatLng[][] {
-  const simplified = lines.map(line => simplifyLine(line, toleranceM));
-  return simplified.flat().length <= MAX_POSITION_COUNT
-    ? simplified
-    : simplifyLines(simplified, 2 * toleranceM);
+/** Sampling first bounds both the result's size and the simplification's quadratic worst case. */
+function simplifyLines(lines: readonly LatLng[][]): LatLng[][] {
+  const step = Math.ceil(lines.flat().length / SAMPLED_POSITION_COUNT);
+  return lines.map(line =>
+    simplifyLine(
+      line.filter(
+        (_, index) => index % step === 0 || index === line.length - 1,
+      ),
+      TOLERANCE_M,
+    ),
+  );
 }
 
 export function buildOverview(
@@ -77,7 +82,7 @@ export function buildOverview(
   const lines = runs.map(({ segments }) =>
     segments.flatMap(({ polyline }) => decodePolyline(polyline)),
   );
-  return simplifyLines(lines, MIN_TOLERANCE_M).map((line, index) => ({
+  return simplifyLines(lines).map((line, index) => ({
     band: runs[index].band,
     polyline: encodePolyline(line),
   }));

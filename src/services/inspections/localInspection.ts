@@ -1,0 +1,41 @@
+import { inspectionSchema, type Inspection } from '@kerbline/contract';
+import { z } from 'zod';
+
+/**
+ * - `exhausted`: a request failed 10 times.
+ * - `refused`: the server or the URL policy rejected a request.
+ * - `damaged`: an interrupted recording has images whose records are lost.
+ */
+const UPLOAD_FAILURES = ['exhausted', 'refused', 'damaged'] as const;
+
+export const localInspectionSchema = inspectionSchema.extend({
+  /** The size of the images on this phone; 0 without a local copy. */
+  localByteCount: z.number().nonnegative(),
+  uploadFailure: z.enum(UPLOAD_FAILURES).nullable(),
+});
+export type LocalInspection = z.infer<typeof localInspectionSchema>;
+
+/** Whether the server has confirmed every capture. */
+export function isUploadConfirmed({ uploadedAt }: Inspection): boolean {
+  return uploadedAt !== undefined;
+}
+
+export function isUploadPending({ status }: Inspection): boolean {
+  return status === 'queued' || status === 'uploading';
+}
+
+export function isAnalysisPending({ status }: Inspection): boolean {
+  return status === 'uploaded' || status === 'processing';
+}
+
+export function canDeleteLocalCopy(inspection: LocalInspection): boolean {
+  return isUploadConfirmed(inspection) && inspection.localByteCount > 0;
+}
+
+/** The share of the due captures that were saved. */
+export function computeCoverage({
+  imageCount,
+  skippedCount,
+}: Pick<Inspection, 'imageCount' | 'skippedCount'>): number {
+  return skippedCount === 0 ? 1 : imageCount / (imageCount + skippedCount);
+}

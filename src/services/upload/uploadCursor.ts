@@ -1,0 +1,85 @@
+import type { Inspection } from '@kerbline/contract';
+import { z } from 'zod';
+import type { KeyValueStorage } from '../../platform/storage/storage';
+import type { ReportStorageProblem } from '../../store/storageProblemStore';
+import { readRecord } from '../../store/storedRecord';
+import { formatIndex } from '../inspections/captureLog';
+import { writeRecoverableRecord } from '../inspections/writeRecoverableRecord';
+
+/** Indexes are stored with a fixed width, so the record does not grow during an upload. */
+const storedIndexSchema = z.string().regex(/^\d+$/).transform(Number);
+
+const cursorSchema = z.object({
+  /** Every seq from here on is unsent. */
+  nextSeq: storedIndexSchema,
+  /** The unsent seqs below `nextSeq`: at most one per transfer slot. */
+  openSeqs: z.array(storedIndexSchema),
+  sentChunkCount: storedIndexSchema,
+});
+type CursorState = z.infer<typeof cursorSchema>;
+
+/** How far one inspection's upload has come, in one record of constant size. */
+export interface UploadCursor {
+  getSentCount(): number;
+  /** Ascending. */
+  listUnsentSeqs(): number[];
+  markCaptureSent(seq: number): void;
+  getSentChunkCount(): number;
+  markChunkSent(): void;
+}
+
+export function openUploadCursor(
+  storage: KeyValueStorage,
+  { id, imageCount }: Pick<Inspection, 'id' | 'imageCount'>,
+  reportProblem: ReportStorageProblem,
+): UploadCursor {
+  const key = `cursor.${id}`;
+  const record = readRecord(storage, key, cursorSchema);
+  if (record.status === 'unreadable' || record.status === 'newerVersion') {
+    // The upload starts over under another key. The server ignores the captures that it has.
+    reportProblem(key, record.status);
+    return openUploadCursor(
+      storage,
+      { id: `${id}.next`, imageCount },
+      reportProblem,
+    );
+  }
+  const state: CursorState = record.value ?? {
+    nextSeq: 0,
+    openSeqs: [],
+    sentChunkCount: 0,
+  };
+
+  function saveState(): void {
+    writeRecoverableRecord<z.input<typeof cursorSchema>>(storage, key, {
+      nextSeq: formatIndex(state.nextSeq),
+      openSeqs: state.openSeqs.map(formatIndex),
+      sentChunkCount: formatIndex(state.sentChunkCount),
+    });
+  }
+
+  function listUnsentSeqsBelow(endSeq: number): number[] {
+    const seqs = [...state.openSeqs];
+    for (let seq = state.nextSeq; seq < endSeq; seq++) {
+      seqs.push(seq);
+    }
+    return seqs;
+  }
+
+  return {
+    getSentCount: () => state.nextSeq - state.openSeqs.length,
+    listUnsentSeqs: () => listUnsentSeqsBelow(imageCount),
+    markCaptureSent(sentSeq) {
+      state.openSeqs = listUnsentSeqsBelow(sentSeq).filter(
+        seq => seq !== sentSeq,
+      );
+      state.nextSeq = Math.max(state.nextSeq, sentSeq + 1);
+      saveState();
+    },
+    getSentChunkCount: () => state.sentChunkCount,
+    markChunkSent() {
+      state.sentChunkCount++;
+      saveState();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../../platform/clock/clock';
+import type { ReadonlyStore } from '../../types/store';
+import {
+  isUploadPending,
+  type LocalInspection,
+} from '../inspections/localInspection';
+
+/** The time left is estimated from this many of the latest transfers. */
+const MIN_SAMPLE_COUNT = 10;
+const MAX_SAMPLE_COUNT = 200;
+
+export interface UploadProgressState {
+  /** `sentCount` of `totalCount` covers every inspection since the queue was last empty. */
+  sentCount: number;
+  totalCount: number;
+  /** Null until the speed is known. */
+  remainingMs: number | null;
+  /** Of the inspections that the server has not confirmed. */
+  uploadedCountById: Record<string, number>;
+  /** Images that exist only on this phone, including those of failed and interrupted inspections. */
+  unsentImageCount: number;
+}
+
+export interface UnconfirmedUpload {
+  inspection: LocalInspection;
+  sentCount: number;
+}
+
+export interface UploadProgress {
+  store: ReadonlyStore<UploadProgressState>;
+  publishProgress(uploads: UnconfirmedUpload[]): void;
+  recordTransfer(): void;
+  /** Keeps a confirmed inspection in the totals, so that the bar does not move backwards. */
+  recordConfirmation(imageCount: number): void;
+  resetSpeed(): void;
+}
+
+export function createUploadProgress(clock: Clock): UploadProgress {
+  const store = createStore<UploadProgressState>(() => buildState(0));
+  let transferTimesMs: number[] = [];
+  let confirmedCount = 0;
+
+  function buildState(sentCount: number): UploadProgressState {
+    return {
+      sentCount,
+      totalCount: sentCount,
+      remainingMs: null,
+      uploadedCountById: {},
+      unsentImageCount: 0,
+    };
+  }
+
+  function estimateDurationMs(imageCount: number): number | null {
+    if (transferTimesMs.length < MIN_SAMPLE_COUNT) {
+      return null;
+    }
+    const intervalCount = transferTimesMs.length - 1;
+    const sampledMs = transferTimesMs[intervalCount] - transferTimesMs[0];
+    return Math.max(0, (imageCount * sampledMs) / intervalCount);
+  }
+
+  return {
+    store,
+    publishProgress(uploads) {
+      if (!uploads.some(({ inspection }) => isUploadPending(inspection))) {
+        confirmedCount = 0;
+      }
+      const state = buildState(confirmedCount);
+      for (const { inspection, sentCount } of uploads) {
+        state.uploadedCountById[inspection.id] = sentCount;
+        state.unsentImageCount += inspection.imageCount - sentCount;
+        if (isUploadPending(inspection)) {
+          state.sentCount += sentCount;
+          state.totalCount += inspection.imageCount;
+        }
+      }
+      state.remainingMs = estimateDurationMs(
+        state.totalCount - state.sentCount,
+      );
+      store.setState(state);
+    },
+    recordTransfer() {
+      transferTimesMs.push(clock.now());
+      if (transferTimesMs.length > MAX_SAMPLE_COUNT) {
+        transferTimesMs.shift();
+      }
+    },
+    recordConfirmation(imageCount) {
+      confirmedCount += imageCount;
+    },
+    resetSpeed() {
+      transferTimesMs = [];
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { CaptureLog } from '../inspections/captureLog';
+import type { LocalInspection } from '../inspections/localInspection';
+import type { SurveyContext } from '../surveyContext';
+import type { RetryOptions } from './retry';
+import type { TransferSlots } from './transferSlots';
+import type { UploadCursor } from './uploadCursor';
+
+/** The upload of one inspection, from the gate's opening until it closes. */
+export interface UploadRun extends RetryOptions {
+  context: SurveyContext;
+  inspection: LocalInspection;
+  captureLog: CaptureLog;
+  cursor: UploadCursor;
+  slots: TransferSlots;
+  /** Called after `cursor` has recorded a capture. */
+  onProgress(): void;
+}
+
+/** Like `Promise.all`, but lets every task finish before it rejects with the first error. */
+export async function waitForAll(tasks: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
+}

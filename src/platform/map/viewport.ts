@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE, type LatLng } from '@kerbline/contract';
 import type { MapTarget, MapViewport } from './map';
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 /** The margin, in points, between fitted bounds and the edge of the map. */
 const FIT_MARGIN = 32;
 /** Keeps the surroundings visible when the bounds are a single position. */
@@ -13,12 +13,12 @@ export interface MapSize {
 }
 
 /** Web Mercator coordinates from 0 to 1, with the origin in the north-west. */
-interface WorldPoint {
+export interface WorldPoint {
   x: number;
   y: number;
 }
 
-function projectPosition({ lat, lng }: LatLng): WorldPoint {
+export function projectPosition({ lat, lng }: LatLng): WorldPoint {
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI),

@@ -46,6 +46,8 @@ export const inspectionSchema = z.object({
   uploadedAt: epochMsSchema.optional(),
   /** Server only: captures whose local file was missing or corrupt. */
   lostCount: imageCountSchema.optional(),
+  /** Server only: the number of times that the analysis was started again. */
+  analysisRunIndex: z.number().int().nonnegative().optional(),
   /** Server only. */
   summary: analysisSummarySchema.optional(),
 });

@@ -1,0 +1,10 @@
+import { buildSync } from 'esbuild';
+import path from 'node:path';
+import { getBuildOptions } from './buildOptions';
+
+buildSync(
+  getBuildOptions(
+    path.join(__dirname, '../src/index.ts'),
+    path.join(__dirname, '../lib/index.js'),
+  ),
+);

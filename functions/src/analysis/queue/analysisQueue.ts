@@ -1,0 +1,33 @@
+import { idSchema, type Inspection } from '@kerbline/contract';
+import { z } from 'zod';
+
+export const ANALYSIS_TASK_TIMEOUT_S = 1800;
+
+export const analysisTaskSchema = z.object({
+  inspectionId: idSchema,
+  /** The inspection's `analysisRunIndex`. A task of an earlier run does nothing. */
+  runIndex: z.number().int().nonnegative(),
+  batchIndex: z.number().int().nonnegative(),
+});
+export type AnalysisTask = z.infer<typeof analysisTaskSchema>;
+
+export interface AnalysisQueue {
+  /** Delivers the task at least once. Enqueueing an equal task again has no effect. */
+  enqueueTask(task: AnalysisTask): Promise<void>;
+}
+
+export function getRunIndex(inspection: Inspection): number {
+  return inspection.analysisRunIndex ?? 0;
+}
+
+/** Batch 0 starts the other chains, so one enqueue starts the whole analysis. */
+export function enqueueFirstBatch(
+  queue: AnalysisQueue,
+  inspection: Inspection,
+): Promise<void> {
+  return queue.enqueueTask({
+    inspectionId: inspection.id,
+    runIndex: getRunIndex(inspection),
+    batchIndex: 0,
+  });
+}

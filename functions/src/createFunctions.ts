@@ -1,0 +1,87 @@
+import {
+  completeUploadRequestSchema,
+  createAttachmentUploadRequestSchema,
+  createUploadRequestSchema,
+  mediaRequestSchema,
+  requestCodeRequestSchema,
+  retryAnalysisRequestSchema,
+  verifyCodeRequestSchema,
+  type CallableName,
+  type CallableResponse,
+} from '@kerbline/contract';
+import { retryAnalysis } from './analysis/queue/retryAnalysis';
+import { requestCode } from './auth/requestCode';
+import { verifyCode } from './auth/verifyCode';
+import {
+  defineMemberCallable,
+  definePublicCallable,
+  type Callable,
+} from './callable/defineCallable';
+import type { FunctionDependencies } from './dependencies';
+import { createAttachmentUpload } from './media/attachments';
+import { completeUpload } from './media/completeUpload';
+import { createUpload } from './media/createUpload';
+import { getPreviewUrl } from './media/getPreviewUrl';
+import { removeMedia } from './media/removeMedia';
+
+export type CloudFunctions = {
+  [Name in CallableName]: Callable<CallableResponse<Name>>;
+};
+
+/** Returns every deployed function by its name. */
+export function createFunctions(
+  dependencies: FunctionDependencies,
+): CloudFunctions {
+  const { mailer, objectStore, signInCodeKey } = dependencies;
+  return {
+    requestCode: definePublicCallable(dependencies, {
+      schema: requestCodeRequestSchema,
+      handle: requestCode,
+      options: { secrets: [...signInCodeKey.secrets, ...mailer.secrets] },
+    }),
+    verifyCode: definePublicCallable(dependencies, {
+      schema: verifyCodeRequestSchema,
+      handle: verifyCode,
+      options: { secrets: signInCodeKey.secrets },
+    }),
+    createUpload: defineMemberCallable(dependencies, {
+      schema: createUploadRequestSchema,
+      handle: createUpload,
+      options: { secrets: objectStore.secrets, maxInstances: 50 },
+    }),
+    createAttachmentUpload: defineMemberCallable(dependencies, {
+      schema: createAttachmentUploadRequestSchema,
+      handle: createAttachmentUpload,
+      options: { secrets: objectStore.secrets },
+      requestsPerMinute: 600,
+    }),
+    completeUpload: defineMemberCallable(dependencies, {
+      schema: completeUploadRequestSchema,
+      handle: completeUpload,
+      // One request holds the metadata of a whole inspection.
+      options: {
+        secrets: objectStore.secrets,
+        memory: '2GiB',
+        concurrency: 4,
+        timeoutSeconds: 300,
+      },
+      requestsPerMinute: 60,
+    }),
+    getPreviewUrl: defineMemberCallable(dependencies, {
+      schema: mediaRequestSchema,
+      handle: getPreviewUrl,
+      options: { secrets: objectStore.secrets },
+    }),
+    removeMedia: defineMemberCallable(dependencies, {
+      schema: mediaRequestSchema,
+      handle: removeMedia,
+      options: { secrets: objectStore.secrets },
+      requestsPerMinute: 120,
+    }),
+    retryAnalysis: defineMemberCallable(dependencies, {
+      schema: retryAnalysisRequestSchema,
+      handle: retryAnalysis,
+      requestsPerMinute: 60,
+    }),
+  };
+}

@@ -14,24 +14,27 @@ export function getGradeBand(grade: number | null): GradeBand {
 }
 
 /** At most 20 m of one unbroken track. */
-export interface Segment {
+export const segmentSchema = z.object({
   /** Odometer values within the inspection. */
-  startM: number;
-  endM: number;
+  startM: z.number(),
+  endM: z.number(),
   /** 1.0 (very good) to 5.0 (very poor), or null when not rated. */
-  grade: number | null;
-  polyline: string;
+  grade: z.number().nullable(),
+  /** The segment's start, the position of each capture in `seqs`, and its end. */
+  polyline: z.string(),
   /** The captures taken on this segment, ascending. */
-  seqs: number[];
-  defectCount: number;
-}
+  seqs: z.array(z.number()),
+  defectCount: z.number(),
+});
+export type Segment = z.infer<typeof segmentSchema>;
 
 /** `inspections/{inspectionId}/segmentChunks/{index}`: the grades of the capture chunk with that index. */
-export interface SegmentChunk {
-  orgId: string;
-  index: number;
-  segments: Segment[];
-}
+export const segmentChunkSchema = z.object({
+  orgId: z.string(),
+  index: z.number(),
+  segments: z.array(segmentSchema),
+});
+export type SegmentChunk = z.infer<typeof segmentChunkSchema>;
 
 /** Written by the server into the inspection document together with status `analyzed`. */
 export const analysisSummarySchema = z.object({

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** `damageClass` 1 to 15 is the position in this list. */
 export const DAMAGE_CLASS_NAMES = [
   'longitudinal_crack',
@@ -27,28 +29,30 @@ export function getDamageClassName(damageClass: number): DamageClassName {
 }
 
 /** A box in fractions of the preview's width and height. */
-export interface RelativeBox {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+export const relativeBoxSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+export type RelativeBox = z.infer<typeof relativeBoxSchema>;
 
 /** `inspections/{inspectionId}/damageRatings/{id}`, written by the server. */
-export interface DamageRating {
-  id: string;
-  orgId: string;
-  captureId: string;
-  seq: number;
-  damageClass: number;
+export const damageRatingSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  captureId: z.string(),
+  seq: z.number(),
+  damageClass: z.number().int().min(1).max(DAMAGE_CLASS_NAMES.length),
   /** 1 (slight) to 5 (severe). */
-  severity: number;
-  confidence: number;
+  severity: z.number().int().min(1).max(5),
+  confidence: z.number(),
   /** The class's validation precision is under 0.25, so the rating affects no grade. */
-  isPossible: boolean;
+  isPossible: z.boolean(),
   /** Shared by the ratings of one defect that is seen in consecutive images. */
-  defectId: string;
-  box: RelativeBox;
-  lat: number;
-  lng: number;
-}
+  defectId: z.string(),
+  box: relativeBoxSchema,
+  lat: z.number(),
+  lng: z.number(),
+});
+export type DamageRating = z.infer<typeof damageRatingSchema>;

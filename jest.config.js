@@ -13,7 +13,7 @@ const reactNativeProject = {
     '<rootDir>/__tests__/support/setup.js',
   ],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|@dr.pogodin|@sayem314|standard-navigation|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|@dr.pogodin|@sayem314|exifreader|standard-navigation|uuid))',
   ],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
 };
@@ -32,7 +32,7 @@ module.exports = {
       ...reactNativeProject,
       displayName: 'native',
       testMatch: [
-        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/{src,dev}/**/*.test.tsx',
         '<rootDir>/src/platform/**/*.test.ts',
         '<rootDir>/__tests__/release/**/*.test.tsx',
       ],
@@ -48,6 +48,11 @@ module.exports = {
       ...reactNativeProject,
       displayName: 'acceptance',
       testMatch: ['<rootDir>/__tests__/acceptance/**/*.test.tsx'],
+    },
+    {
+      ...nodeProject,
+      displayName: 's3',
+      testMatch: ['<rootDir>/__tests__/objectStore/*.test.ts'],
     },
   ],
 };

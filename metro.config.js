@@ -1,11 +1,27 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Build output, emulator state and training data: large, often rewritten, and never bundled. */
+const IGNORED_DIRECTORIES = [
+  '.dev',
+  'android',
+  'functions/lib',
+  'ios',
+  'training',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function buildDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      IGNORED_DIRECTORIES.map(buildDirectoryPattern),
+    ].flat(),
+  },
+});

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../../types/store';
 
 /** An unknown accuracy, speed or heading arrives as the OS reports it: 0 on Android, negative on iOS. */
 export interface LocationFix extends LatLng {
+  /** The time of the measurement on the `Clock`. */
   timestampMs: number;
   accuracyM: number;
   speedMps: number;

@@ -8,6 +8,7 @@ export interface RecognitionHandlers {
 
 /** The OS recognizer. It yields no audio and must not run beside the AudioRecorder. */
 export interface SpeechRecognizer {
+  /** On iOS this asks for the `speechRecognition` permission if the user has not decided yet. */
   isAvailable(): Promise<boolean>;
   /** `locale` is a BCP 47 tag. */
   start(locale: string, handlers: RecognitionHandlers): Promise<void>;

@@ -1,5 +1,6 @@
 export interface PutFileRequest {
   url: string;
+  /** Must include Content-Type, without which Android refuses to send a file. */
   headers: Record<string, string>;
   /** From `FileSystem.getUri`. */
   fileUri: string;

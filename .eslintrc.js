@@ -37,6 +37,70 @@ const APP = {
   message: 'The contract and the functions must not import the app.',
 };
 
+// Node and Chromium have these APIs, so no test would notice that the phone lacks them.
+const MISSING_ON_PHONE =
+  'This API is missing or incomplete in Hermes and React Native.';
+const MISSING_GLOBALS = [
+  'Buffer',
+  'DOMException',
+  'document',
+  'localStorage',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+  'WebAssembly',
+];
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  crypto: ['randomUUID', 'subtle'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  signal: ['reason'],
+  URL: ['canParse', 'parse'],
+};
+const MISSING_METHODS = [
+  'formatRange',
+  'formatToParts',
+  'throwIfAborted',
+  'toSorted',
+];
+
+const phoneApiRestrictions = {
+  files: ['App.tsx', 'src/**', 'packages/contract/src/**'],
+  excludedFiles: ['*.test.ts', '*.test.tsx'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...MISSING_GLOBALS.map(name => ({ name, message: MISSING_ON_PHONE })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(
+        ([object, properties]) =>
+          properties.map(property => ({
+            object,
+            property,
+            message: MISSING_ON_PHONE,
+          })),
+      ),
+      ...MISSING_METHODS.map(property => ({
+        property,
+        message: MISSING_ON_PHONE,
+      })),
+    ],
+  },
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -66,6 +130,7 @@ module.exports = {
       },
     },
     { files: ['__tests__/**'], env: { jest: true, node: true } },
+    phoneApiRestrictions,
     restrictImports(['index.js'], [DEV]),
     restrictImports(['App.tsx', 'src/**'], [DEV, FIREBASE, NATIVE_ADAPTERS]),
     restrictImports(

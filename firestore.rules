@@ -120,5 +120,118 @@ service cloud.firestore {
         allow read: if canReadInspection();
       }
     }
+
+    match /workOrders/{workOrderId} {
+      // The fields that the owner may change after creation.
+      function listOwnerFields() {
+        return [
+          'title', 'description', 'category', 'priority', 'lat', 'lng', 'needsPlacement', 'photoKeys',
+          'voiceNote', 'captureRef', 'defectId', 'status', 'completedAt', 'completedBy', 'completionNote',
+          'completionPhotoKey', 'updatedAt', 'updatedBy', 'serverUpdatedAt', 'version', 'recentMutationIds'
+        ];
+      }
+
+      function isAttachmentKey(key, extension) {
+        return key.matches('attachments/' + request.auth.token.orgId + '(/[A-Za-z0-9_-]{1,64}){2}[.]' + extension);
+      }
+
+      function isPhotoKeyList(keys) {
+        return keys is list
+          && keys.size() <= 5
+          && (keys.size() < 1 || isAttachmentKey(keys[0], 'jpg'))
+          && (keys.size() < 2 || isAttachmentKey(keys[1], 'jpg'))
+          && (keys.size() < 3 || isAttachmentKey(keys[2], 'jpg'))
+          && (keys.size() < 4 || isAttachmentKey(keys[3], 'jpg'))
+          && (keys.size() < 5 || isAttachmentKey(keys[4], 'jpg'));
+      }
+
+      // Rules have no loop. Splitting the joined text again proves that each element is one string.
+      function isMutationIdList(ids) {
+        return ids.join(' ').split(' ') == ids
+          && (ids.join(' ') + ' ').matches('([A-Za-z0-9][A-Za-z0-9_-]{0,63} ){1,10}');
+      }
+
+      function isVoiceNote(note) {
+        return note.size() == 4
+          && isAttachmentKey(note.key, 'wav')
+          && note.language.matches('[A-Za-z0-9-]{2,35}')
+          && isIntBetween(note.durationMs, 0, 35000)
+          && note.transcription in ['pending', 'automatic', 'none'];
+      }
+
+      function isCaptureRef(captureRef) {
+        return captureRef.size() == 2
+          && isId(captureRef.inspectionId)
+          && isIntBetween(captureRef.seq, 0, 99999);
+      }
+
+      // Mirrors workOrderContentSchema in the contract.
+      function hasValidContent(order) {
+        return isText(order.title, 80)
+          && order.title.trim() != ''
+          && isText(order.description, 2000)
+          && order.category in ['pothole', 'crack', 'marking', 'sign', 'drain', 'vegetation', 'guardrail', 'other']
+          && order.priority in ['low', 'medium', 'high', 'urgent']
+          && isNumberBetween(order.lat, -90, 90)
+          && isNumberBetween(order.lng, -180, 180)
+          && order.needsPlacement is bool
+          && isPhotoKeyList(order.photoKeys)
+          && (order.voiceNote == null || isVoiceNote(order.voiceNote))
+          && (order.captureRef == null || isCaptureRef(order.captureRef))
+          && (order.defectId == null || isText(order.defectId, 128));
+      }
+
+      function keepsCompletion(order) {
+        return resource != null
+          && !order.diff(resource.data).affectedKeys().hasAny([
+            'status', 'completedAt', 'completedBy', 'completionNote', 'completionPhotoKey'
+          ]);
+      }
+
+      function hasValidProgress(order) {
+        return order.status == 'done'
+          ? isEpochMs(order.completedAt)
+            && (order.completedBy == request.auth.uid || keepsCompletion(order))
+            && (order.completionNote == null || isText(order.completionNote, 1000))
+            && (order.completionPhotoKey == null || isAttachmentKey(order.completionPhotoKey, 'jpg'))
+          : order.status in ['open', 'in_progress']
+            && [order.completedAt, order.completedBy, order.completionNote, order.completionPhotoKey].hasOnly([null]);
+      }
+
+      function isValidOwnerWrite(order) {
+        return isMemberOf(order.orgId)
+          && order.createdBy == request.auth.uid
+          && order.updatedBy == request.auth.uid
+          && order.serverUpdatedAt == request.time
+          && order.deletedAt == null
+          && order.version is int
+          && isEpochMs(order.updatedAt)
+          && isMutationIdList(order.recentMutationIds)
+          && hasValidContent(order)
+          && hasValidProgress(order);
+      }
+
+      // A transaction reads the document before it creates it.
+      allow get: if resource == null && isMember();
+      allow read: if isMemberOf(resource.data.orgId);
+
+      // Only the owner writes. Everyone else, and any assignment or deletion, goes through updateWorkOrder.
+      allow create: if request.resource.data.keys().hasOnly([
+          'id', 'orgId', 'createdBy', 'createdAt', 'assigneeId', 'deletedAt'
+        ].concat(listOwnerFields()))
+        && isId(workOrderId)
+        && request.resource.data.id == workOrderId
+        && request.resource.data.version == 1
+        && request.resource.data.assigneeId == null
+        && isEpochMs(request.resource.data.createdAt)
+        && isValidOwnerWrite(request.resource.data);
+      allow update: if request.resource.data.diff(resource.data).affectedKeys().hasOnly(listOwnerFields())
+        && request.resource.data.version == resource.data.version + 1
+        && isValidOwnerWrite(request.resource.data);
+
+      match /events/{eventId} {
+        allow read: if isMemberOf(resource.data.orgId);
+      }
+    }
   }
 }

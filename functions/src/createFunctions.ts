@@ -6,6 +6,7 @@ import {
   requestCodeRequestSchema,
   retryAnalysisRequestSchema,
   verifyCodeRequestSchema,
+  workOrderMutationSchema,
   type CallableName,
   type CallableResponse,
 } from '@kerbline/contract';
@@ -23,10 +24,15 @@ import { completeUpload } from './media/completeUpload';
 import { createUpload } from './media/createUpload';
 import { getPreviewUrl } from './media/getPreviewUrl';
 import { removeMedia } from './media/removeMedia';
+import {
+  defineWorkOrderEventTrigger,
+  type WorkOrderEventTrigger,
+} from './workOrders/recordWorkOrderEvent';
+import { updateWorkOrder } from './workOrders/updateWorkOrder';
 
 export type CloudFunctions = {
   [Name in CallableName]: Callable<CallableResponse<Name>>;
-};
+} & { recordWorkOrderEvent: WorkOrderEventTrigger };
 
 /** Returns every deployed function by its name. */
 export function createFunctions(
@@ -78,6 +84,12 @@ export function createFunctions(
       options: { secrets: objectStore.secrets },
       requestsPerMinute: 120,
     }),
+    updateWorkOrder: defineMemberCallable(dependencies, {
+      schema: workOrderMutationSchema,
+      handle: updateWorkOrder,
+      requestsPerMinute: 600,
+    }),
+    recordWorkOrderEvent: defineWorkOrderEventTrigger(dependencies),
     retryAnalysis: defineMemberCallable(dependencies, {
       schema: retryAnalysisRequestSchema,
       handle: retryAnalysis,

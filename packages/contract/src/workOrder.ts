@@ -3,13 +3,13 @@ import { latitudeSchema, longitudeSchema } from './geodesy';
 import { epochMsSchema, idSchema } from './identifiers';
 import { captureRefSchema } from './inspection';
 import { attachmentKeySchema } from './media';
+import { MAX_VOICE_NOTE_DURATION_MS } from './transcription';
 import { WORK_ORDER_CATEGORIES } from './workOrderCategory';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_COMPLETION_NOTE_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 5;
-export const MAX_VOICE_NOTE_DURATION_MS = 35_000;
 export const MAX_RECENT_MUTATION_COUNT = 10;
 
 /** In ascending order of urgency. */
@@ -25,13 +25,13 @@ export const WORK_ORDER_STATUSES = ['open', 'in_progress', 'done'] as const;
 export type WorkOrderStatus = (typeof WORK_ORDER_STATUSES)[number];
 
 const photoKeySchema = attachmentKeySchema.endsWith('.jpg');
-/** Ends with the year 9999, so that every value can be formatted as a date. */
-export const phoneTimeSchema = epochMsSchema.max(253_402_300_799_999);
+/** The upper bound is the latest time that a Date can hold, so that every value can be formatted. */
+export const phoneTimeSchema = epochMsSchema.max(8.64e15);
 
 export const voiceNoteSchema = z.object({
   key: attachmentKeySchema.endsWith('.wav'),
   /** A BCP 47 tag. */
-  language: z.string().min(2).max(35),
+  language: z.string().regex(/^[A-Za-z0-9-]{2,35}$/),
   durationMs: z.number().int().min(0).max(MAX_VOICE_NOTE_DURATION_MS),
   /** `automatic`: the server's transcript was appended to the description. `none`: it gave no text. */
   transcription: z.enum(['pending', 'automatic', 'none']),
@@ -53,7 +53,7 @@ export const workOrderContentSchema = z.object({
   /** The survey image that shows the damage; only its anonymized preview is ever displayed. */
   captureRef: captureRefSchema.nullable(),
   /** The detected damage that the order was created from. */
-  defectId: z.string().min(1).max(128).nullable(),
+  defectId: z.string().max(128).nullable(),
 });
 export type WorkOrderContent = z.infer<typeof workOrderContentSchema>;
 

@@ -1,0 +1,158 @@
+import {
+  computeDistanceM,
+  WORK_ORDER_CATEGORIES,
+  WORK_ORDER_PRIORITIES,
+  WORK_ORDER_STATUSES,
+  type LatLng,
+  type WorkOrder,
+  type WorkOrderCategory,
+  type WorkOrderPriority,
+} from '@kerbline/contract';
+import { z } from 'zod';
+import type { WorkOrderEntry } from './workOrderRepository';
+
+export const DUPLICATE_RADIUS_M = 25;
+
+/** The groups combine with AND. An empty list accepts every value. */
+export const workOrderFilterSchema = z.object({
+  categories: z.array(z.enum(WORK_ORDER_CATEGORIES)),
+  priorities: z.array(z.enum(WORK_ORDER_PRIORITIES)),
+  statuses: z.array(z.enum(WORK_ORDER_STATUSES)),
+  /** Only orders created by or assigned to the user. */
+  isMineOnly: z.boolean(),
+});
+export type WorkOrderFilter = z.infer<typeof workOrderFilterSchema>;
+
+export const EMPTY_FILTER: WorkOrderFilter = {
+  categories: [],
+  priorities: [],
+  statuses: [],
+  isMineOnly: false,
+};
+
+export const SORT_ORDERS = ['distance', 'priority', 'date'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export function getPriorityRank(priority: WorkOrderPriority): number {
+  return WORK_ORDER_PRIORITIES.indexOf(priority);
+}
+
+export function countActiveFilters({
+  categories,
+  priorities,
+  statuses,
+  isMineOnly,
+}: WorkOrderFilter): number {
+  return (
+    categories.length + priorities.length + statuses.length + Number(isMineOnly)
+  );
+}
+
+/** Ignores case and accents, and treats ß as ss. */
+function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+}
+
+const searchTextByOrder = new WeakMap<WorkOrder, string>();
+
+function getSearchText(order: WorkOrder): string {
+  let text = searchTextByOrder.get(order);
+  if (text === undefined) {
+    text = normalizeText(
+      `${order.title}\n${order.description}\n${order.completionNote ?? ''}`,
+    );
+    searchTextByOrder.set(order, text);
+  }
+  return text;
+}
+
+export function filterEntries(
+  entries: readonly WorkOrderEntry[],
+  { categories, priorities, statuses, isMineOnly }: WorkOrderFilter,
+  userId: string,
+): WorkOrderEntry[] {
+  return entries.filter(
+    ({ order }) =>
+      (categories.length === 0 || categories.includes(order.category)) &&
+      (priorities.length === 0 || priorities.includes(order.priority)) &&
+      (statuses.length === 0 || statuses.includes(order.status)) &&
+      (!isMineOnly ||
+        order.createdBy === userId ||
+        order.assigneeId === userId),
+  );
+}
+
+/** Keeps the orders whose title, description or completion note contain every word of `searchText`. */
+export function searchEntries(
+  entries: readonly WorkOrderEntry[],
+  searchText: string,
+): readonly WorkOrderEntry[] {
+  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
+  return words.length === 0
+    ? entries
+    : entries.filter(({ order }) => {
+        const text = getSearchText(order);
+        return words.every(word => text.includes(word));
+      });
+}
+
+/** Lower keys sort first. */
+function createSortKey(
+  sortOrder: SortOrder,
+  origin: LatLng | null,
+): (order: WorkOrder) => number {
+  if (sortOrder === 'priority') {
+    return order => -getPriorityRank(order.priority);
+  }
+  if (sortOrder === 'distance' && origin) {
+    return order =>
+      order.needsPlacement ? -1 : computeDistanceM(origin, order);
+  }
+  return () => 0;
+}
+
+/**
+ * Done orders follow the others, except by date. Ties, and distance without `origin`, are newest
+ * first. By distance, orders that need placement come first.
+ */
+export function sortEntries(
+  entries: readonly WorkOrderEntry[],
+  sortOrder: SortOrder,
+  origin: LatLng | null,
+): WorkOrderEntry[] {
+  const getSortKey = createSortKey(sortOrder, origin);
+  return entries
+    .map(entry => ({
+      entry,
+      group: Number(sortOrder !== 'date' && entry.order.status === 'done'),
+      key: getSortKey(entry.order),
+    }))
+    .sort(
+      (first, second) =>
+        first.group - second.group ||
+        first.key - second.key ||
+        second.entry.order.createdAt - first.entry.order.createdAt ||
+        (first.entry.order.id < second.entry.order.id ? -1 : 1),
+    )
+    .map(({ entry }) => entry);
+}
+
+/** The nearest unfinished order of the same category within `DUPLICATE_RADIUS_M` of `candidate`. */
+export function findPossibleDuplicate(
+  entries: readonly WorkOrderEntry[],
+  candidate: LatLng & { id: string; category: WorkOrderCategory },
+): WorkOrderEntry | undefined {
+  const nearbyEntries = entries.filter(
+    ({ order }) =>
+      order.category === candidate.category &&
+      order.status !== 'done' &&
+      !order.needsPlacement &&
+      order.id !== candidate.id &&
+      computeDistanceM(candidate, order) <= DUPLICATE_RADIUS_M,
+  );
+  return sortEntries(nearbyEntries, 'distance', candidate)[0];
+}

@@ -6,6 +6,7 @@ import type { TabNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WorkOrdersScreen } from '../screens/main/workOrders/WorkOrdersScreen';
 import type { MainTabRoutes } from '../types/navigation';
 import { MainHeader } from './MainHeader';
 import { TabBar } from './TabBar';
@@ -44,7 +45,7 @@ export function MainTabs(): ReactElement {
     >
       <Tabs.Screen name="Assess" component={View} />
       <Tabs.Screen name="Uploads" component={View} />
-      <Tabs.Screen name="WorkOrders" component={View} />
+      <Tabs.Screen name="WorkOrders" component={WorkOrdersScreen} />
     </Tabs.Navigator>
   );
 }

@@ -3,6 +3,12 @@ import type { ReactElement } from 'react';
 import { useIsSignInRequired } from '../hooks/useIsSignInRequired';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { LocationPickerScreen } from '../screens/main/workOrders/LocationPickerScreen';
+import { MarkDoneScreen } from '../screens/main/workOrders/MarkDoneScreen';
+import { PhotoViewerScreen } from '../screens/main/workOrders/PhotoViewerScreen';
+import { WorkOrderCameraScreen } from '../screens/main/workOrders/WorkOrderCameraScreen';
+import { WorkOrderDetailScreen } from '../screens/main/workOrders/WorkOrderDetailScreen';
+import { WorkOrderEditorScreen } from '../screens/main/workOrders/WorkOrderEditorScreen';
 import type { RootRoutes } from '../types/navigation';
 import { MainTabs } from './MainTabs';
 
@@ -21,6 +27,24 @@ export function RootNavigator(): ReactElement {
       ) : (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen
+            name="LocationPicker"
+            component={LocationPickerScreen}
+          />
+          <Stack.Screen name="MarkDone" component={MarkDoneScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen
+            name="WorkOrderCamera"
+            component={WorkOrderCameraScreen}
+          />
+          <Stack.Screen
+            name="WorkOrderDetail"
+            component={WorkOrderDetailScreen}
+          />
+          <Stack.Screen
+            name="WorkOrderEditor"
+            component={WorkOrderEditorScreen}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WorkOrderRoutes } from './workOrderRoutes';
 
 export type MainTabRoutes = {
   Assess: undefined;
@@ -7,7 +8,7 @@ export type MainTabRoutes = {
   WorkOrders: undefined;
 };
 
-export type RootRoutes = {
+export type RootRoutes = WorkOrderRoutes & {
   SignIn: undefined;
   VerifyCode: { email: string };
   Main: NavigatorScreenParams<MainTabRoutes> | undefined;

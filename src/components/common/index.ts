@@ -27,3 +27,4 @@ export * from './ToastHost';
 export * from './ToneIcon';
 export * from './Touchable';
 export * from './Typography';
+export * from './ZoomableView';

@@ -1,0 +1,202 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type {
+  MapHandle,
+  MapMarker,
+  MapViewport,
+} from '../../../platform/map/map';
+import {
+  computeClusters,
+  getExpansionBounds,
+  projectEntries,
+  type Cluster,
+} from '../../../services/workOrders/clustering';
+import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
+import { sizes, spacing } from '../../../theme';
+import { Banner, RoundButton, ThemedMap } from '../../common';
+import { CreateButton } from '../list/CreateButton';
+import type { WorkOrderViewProps } from '../list/WorkOrderList';
+import { useOrderCountOptions } from '../useOrderCountOptions';
+import { WorkOrderRow } from '../WorkOrderRow';
+import {
+  buildOrdersTarget,
+  buildStreetTarget,
+  WORLD_TARGET,
+} from './mapTargets';
+import {
+  buildClusterMarker,
+  buildPinMarker,
+  buildUserMarkers,
+} from './markers';
+import { OrdersAtPointSheet } from './OrdersAtPointSheet';
+
+export function WorkOrderMap({
+  entries,
+  queryKey,
+  position,
+  placeholder,
+  onOpen,
+  onPositionNeeded,
+}: WorkOrderViewProps): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const getCountOptions = useOrderCountOptions();
+  const mapRef = useRef<MapHandle>(null);
+  const [initialTarget] = useState(
+    () =>
+      buildOrdersTarget(entries) ??
+      (position ? buildStreetTarget(position) : WORLD_TARGET),
+  );
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [entriesAtPoint, setEntriesAtPoint] = useState<WorkOrderEntry[] | null>(
+    null,
+  );
+  const points = useMemo(() => projectEntries(entries), [entries]);
+  const clusters = useMemo(
+    () => (viewport ? computeClusters(points, viewport) : []),
+    [points, viewport],
+  );
+  const selectedEntry = useMemo(
+    () => entries.find(entry => entry.order.id === selectedId),
+    [entries, selectedId],
+  );
+  const hasPoints = points.length > 0;
+
+  function showAllOrders(): void {
+    const target = buildOrdersTarget(entries);
+    if (target) {
+      mapRef.current?.moveTo(target);
+    }
+  }
+
+  // The first orders, or the results of a new filter or search, must not be out of sight.
+  const revealOrders = useEffectEvent(() => {
+    if (viewport && (clusters.length === 0 || initialTarget === WORLD_TARGET)) {
+      showAllOrders();
+    }
+  });
+  useEffect(() => revealOrders(), [queryKey, hasPoints]);
+
+  function showUser(): void {
+    if (position) {
+      mapRef.current?.moveTo(buildStreetTarget(position));
+    } else {
+      onPositionNeeded();
+    }
+  }
+
+  function expandCluster(cluster: Cluster): void {
+    const bounds = getExpansionBounds(cluster);
+    setSelectedId(null);
+    if (bounds) {
+      mapRef.current?.moveTo({ bounds });
+    } else {
+      setEntriesAtPoint(cluster.entries);
+    }
+  }
+
+  function buildMarker(cluster: Cluster): MapMarker {
+    const priority = t(`priorities.${cluster.priority}`);
+    if (cluster.entries.length > 1) {
+      const orders = t('orderCount', getCountOptions(cluster.entries.length));
+      return {
+        ...buildClusterMarker(cluster),
+        accessibilityLabel: t('map.cluster', { orders, priority }),
+        onPress: () => expandCluster(cluster),
+      };
+    }
+    const { order } = cluster.entries[0];
+    return {
+      ...buildPinMarker(order.id, order, {
+        isDone: cluster.isDone,
+        isSelected: order.id === selectedId,
+      }),
+      accessibilityLabel: [
+        order.title,
+        t('list.priorityLabel', { priority }),
+        t(`statuses.${order.status}`),
+      ].join(', '),
+      onPress: () => setSelectedId(order.id),
+    };
+  }
+
+  return (
+    <View style={styles.container}>
+      <ThemedMap
+        ref={mapRef}
+        accessibilityLabel={t('map.label')}
+        initialTarget={initialTarget}
+        markers={[
+          ...buildUserMarkers(position, t('map.myPosition')),
+          ...clusters.map(buildMarker),
+        ]}
+        onPress={() => setSelectedId(null)}
+        onViewportChange={setViewport}
+        style={styles.map}
+      />
+      <View style={styles.controls}>
+        <RoundButton
+          icon="location-arrow"
+          label={t('map.locate')}
+          onPress={showUser}
+        />
+        {hasPoints && (
+          <RoundButton
+            icon="expand"
+            label={t('map.showAll')}
+            onPress={showAllOrders}
+          />
+        )}
+      </View>
+      <View style={styles.footer}>
+        <CreateButton style={styles.createButton} />
+        {selectedEntry && (
+          <WorkOrderRow
+            entry={selectedEntry}
+            origin={position}
+            onPress={onOpen}
+          />
+        )}
+        {entries.length === 0 && (
+          <Banner {...placeholder} message={undefined} />
+        )}
+      </View>
+      <OrdersAtPointSheet
+        entries={entriesAtPoint}
+        origin={position}
+        onOpen={onOpen}
+        onClose={() => setEntriesAtPoint(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginTop: 10 },
+  map: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.lg,
+    gap: spacing.sm,
+  },
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    gap: spacing.md,
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  createButton: { alignSelf: 'flex-end' },
+});

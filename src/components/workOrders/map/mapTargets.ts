@@ -1,0 +1,22 @@
+import { computeBounds, type LatLng } from '@kerbline/contract';
+import type { MapTarget } from '../../../platform/map/map';
+import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
+
+const STREET_ZOOM = 17;
+
+/** For a user with neither a position nor an order. */
+export const WORLD_TARGET: MapTarget = { center: { lat: 40, lng: 0 }, zoom: 2 };
+
+export function buildStreetTarget({ lat, lng }: LatLng): MapTarget {
+  return { center: { lat, lng }, zoom: STREET_ZOOM };
+}
+
+/** Null when no order has a position. */
+export function buildOrdersTarget(
+  entries: readonly WorkOrderEntry[],
+): MapTarget | null {
+  const bounds = computeBounds(
+    entries.map(entry => entry.order).filter(order => !order.needsPlacement),
+  );
+  return bounds && { bounds };
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUserServices } from '../../../hooks/useServices';
+import { createStyleHook, radii, spacing } from '../../../theme';
+import type { PhotoFormRoute } from '../../../types/workOrderRoutes';
+import { Field, Icon, showToast, Touchable } from '../../common';
+import { PhotoButton } from './PhotoButton';
+
+const TILE_SIZE = 80;
+
+interface PhotoFieldProps {
+  label: string;
+  note: string;
+  photoKeys: string[];
+  maxCount: number;
+  /** The screen that receives the camera's `capturedPhotoKey`. */
+  routeName: PhotoFormRoute;
+  onAdd(key: string): void;
+  onRemove(key: string): void;
+}
+
+export function PhotoField({
+  label,
+  note,
+  photoKeys,
+  maxCount,
+  routeName,
+  onAdd,
+  onRemove,
+}: PhotoFieldProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation();
+  const { workOrders, context } = useUserServices();
+  const freeCount = maxCount - photoKeys.length;
+
+  const libraryImport = useMutation({
+    async mutationFn() {
+      const temporaryPaths =
+        await context.platform.photos.pickFromLibrary(freeCount);
+      for (const temporaryPath of temporaryPaths.slice(0, freeCount)) {
+        onAdd(await workOrders.importAttachment(temporaryPath, 'jpg'));
+      }
+    },
+    onError: () => showToast('error', t('photos.addFailed')),
+  });
+
+  const sources = [
+    {
+      icon: 'camera',
+      label: t('photos.take'),
+      onPress: () =>
+        navigation.navigate('WorkOrderCamera', { returnTo: routeName }),
+    },
+    {
+      icon: 'images',
+      label: t('photos.pick'),
+      onPress: () => libraryImport.mutate(),
+    },
+  ] as const;
+
+  return (
+    <Field label={label} note={note}>
+      <View style={styles.tiles}>
+        {photoKeys.map((key, index) => (
+          <View key={key}>
+            <PhotoButton
+              isThumbnail
+              mediaKeys={photoKeys}
+              index={index}
+              style={styles.tile}
+            />
+            <Touchable
+              aria-label={t('photos.remove', { number: index + 1 })}
+              hitSlop={10}
+              onPress={() => onRemove(key)}
+              style={styles.remove}
+            >
+              <Icon name="xmark" size={13} color="onFill" />
+            </Touchable>
+          </View>
+        ))}
+        {freeCount > 0 &&
+          sources.map(source => (
+            <Touchable
+              key={source.icon}
+              aria-label={source.label}
+              disabled={libraryImport.isPending}
+              onPress={source.onPress}
+              style={[styles.tile, styles.source]}
+            >
+              <Icon name={source.icon} size={20} color="onSurfaceVariant" />
+            </Touchable>
+          ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.inset },
+    source: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.outlineStrong,
+    },
+    remove: {
+      position: 'absolute',
+      top: spacing.xs,
+      right: spacing.xs,
+      width: 28,
+      height: 28,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+      backgroundColor: colors.overlay,
+    },
+  }),
+);

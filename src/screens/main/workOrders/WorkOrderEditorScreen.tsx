@@ -1,0 +1,142 @@
+import {
+  computeDistanceM,
+  MAX_PHOTO_COUNT,
+  type WorkOrderContent,
+} from '@kerbline/contract';
+import { useRef, useState, type ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollView } from 'react-native';
+import {
+  Button,
+  Field,
+  NavigationBar,
+  Screen,
+  showToast,
+} from '../../../components/common';
+import { ContentFields } from '../../../components/workOrders/editor/ContentFields';
+import { DuplicateNotice } from '../../../components/workOrders/editor/DuplicateNotice';
+import { LeaveConfirmation } from '../../../components/workOrders/editor/LeaveConfirmation';
+import { LocationField } from '../../../components/workOrders/editor/LocationField';
+import { PhotoButton } from '../../../components/workOrders/media/PhotoButton';
+import { PhotoField } from '../../../components/workOrders/media/PhotoField';
+import { useSaveAction } from '../../../components/workOrders/useSaveAction';
+import { useRouteResult } from '../../../hooks/useRouteResult';
+import { useUserServices } from '../../../hooks/useServices';
+import { useWorkOrderEditor } from '../../../hooks/useWorkOrderEditor';
+import { filterEntries } from '../../../services/workOrders/workOrderQuery';
+import type { RootScreenProps } from '../../../types/navigation';
+
+export function WorkOrderEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'WorkOrderEditor'>): ReactElement {
+  const params = route.params ?? {};
+  const { t } = useTranslation('workOrders');
+  const { workOrders, context } = useUserServices();
+  const runAction = useSaveAction();
+  const scrollRef = useRef<ScrollView>(null);
+  const [isConfirmingDuplicate, setIsConfirmingDuplicate] = useState(false);
+  const editor = useWorkOrderEditor(params);
+  const { draft, content, duplicate } = editor;
+  const { control, formState, getValues, handleSubmit, setValue } = draft.form;
+
+  const addPhoto = (key: string): void =>
+    setValue('photoKeys', [...getValues('photoKeys'), key]);
+  useRouteResult(params.capturedPhotoKey, addPhoto);
+  useRouteResult(params.pickedPosition, ({ lat, lng }) => {
+    setValue('lat', lat);
+    setValue('lng', lng);
+    setValue('needsPlacement', false, { shouldValidate: true });
+  });
+
+  function saveAndLeave(validContent: WorkOrderContent): void {
+    // Validation is asynchronous, so a double tap submits twice.
+    if (draft.isDraftClosed()) {
+      return;
+    }
+    runAction(() => {
+      const entry = workOrders.getEntry(editor.saveContent(validContent));
+      const { filter } = workOrders.view.getState();
+      const isHidden =
+        entry &&
+        filterEntries([entry], filter, context.profile.userId).length === 0;
+      showToast(
+        'success',
+        isHidden ? t('editor.savedButFiltered') : t('editor.saved'),
+      );
+      navigation.goBack();
+    });
+  }
+
+  /** The form focuses an invalid text field by itself. */
+  function revealLocationError(errors: FieldErrors<WorkOrderContent>): void {
+    if (!errors.title && !errors.description) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  const submitForm = handleSubmit(
+    duplicate ? () => setIsConfirmingDuplicate(true) : saveAndLeave,
+    revealLocationError,
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <NavigationBar
+          title={editor.isNew ? t('editor.newTitle') : t('editor.editTitle')}
+        />
+      }
+      footer={<Button label={t('editor.save')} onPress={submitForm} />}
+    >
+      <ContentFields control={control} />
+      <LocationField
+        content={content}
+        isGpsUnavailable={editor.isGpsUnavailable}
+        isInvalid={formState.errors.needsPlacement !== undefined}
+      />
+      {duplicate && (
+        <DuplicateNotice
+          order={duplicate.order}
+          distanceM={computeDistanceM(content, duplicate.order)}
+          isConfirming={isConfirmingDuplicate}
+          onSave={handleSubmit(saveAndLeave)}
+          onClose={() => setIsConfirmingDuplicate(false)}
+        />
+      )}
+      {content.captureRef && (
+        <Field label={t('fields.surveyImage')}>
+          <PhotoButton
+            mediaKeys={[content.captureRef]}
+            index={0}
+            style={styles.surveyImage}
+          />
+        </Field>
+      )}
+      <PhotoField
+        label={t('fields.photos')}
+        note={t('photos.count', {
+          photoCount: content.photoKeys.length,
+          maxCount: MAX_PHOTO_COUNT,
+        })}
+        photoKeys={content.photoKeys}
+        maxCount={MAX_PHOTO_COUNT}
+        routeName="WorkOrderEditor"
+        onAdd={addPhoto}
+        onRemove={key =>
+          setValue(
+            'photoKeys',
+            content.photoKeys.filter(otherKey => otherKey !== key),
+          )
+        }
+      />
+      <LeaveConfirmation draft={draft} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  surveyImage: { height: 160 },
+});

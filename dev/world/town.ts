@@ -77,6 +77,22 @@ export function findRoute([origin, ...waypoints]: Point[]): Route {
   return createRoute(projectEdges(listEdges(path).slice(0, -1)));
 }
 
+let townLoop: Route | undefined;
+
+/** A closed route that starts on High Street, heading north. */
+export function getTownLoop(): Route {
+  const start = { x: -60, y: 265 };
+  townLoop ??= findRoute([
+    start,
+    { x: -150, y: 620 },
+    { x: 400, y: 620 },
+    { x: 580, y: 50 },
+    { x: 0, y: 0 },
+    start,
+  ]);
+  return townLoop;
+}
+
 export function toCoordinates({ lat, lng }: LatLng): [number, number] {
   return [lng, lat];
 }

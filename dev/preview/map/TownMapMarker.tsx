@@ -1,0 +1,45 @@
+import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import type { MapMarker } from '../../../src/platform/map/map';
+
+export function TownMapMarker({
+  map,
+  position: { lat, lng },
+  content,
+  accessibilityLabel,
+  onPress,
+  onDragEnd,
+}: MapMarker & { map: MapLibreMap }): ReactElement {
+  const [marker] = useState(
+    () => new Marker({ element: document.createElement('div') }),
+  );
+  const isDraggable = onDragEnd !== undefined;
+  const reportPosition = useEffectEvent(() =>
+    onDragEnd?.({ ...marker.getLngLat() }),
+  );
+
+  useEffect(() => {
+    marker.setLngLat({ lat, lng });
+  }, [marker, lat, lng]);
+
+  useEffect(() => {
+    marker.setDraggable(isDraggable).addTo(map);
+    const subscription = marker.on('dragend', () => reportPosition());
+    return () => {
+      subscription.unsubscribe();
+      marker.remove();
+    };
+  }, [marker, map, isDraggable]);
+
+  return createPortal(
+    <div
+      role="button"
+      aria-label={accessibilityLabel}
+      onClick={() => onPress?.()}
+    >
+      {content}
+    </div>,
+    marker.getElement(),
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { CameraViewProps } from '../../../src/platform/camera/camera';
+import { systemClock } from '../../../src/platform/clock/clock';
+import type { PlatformViews } from '../../../src/platform/platform';
+import { createFakeViews } from '../../fakes/views/createFakeViews';
+import { useFakeCameraSession } from '../../fakes/views/useFakeCameraSession';
+import { waitForDelay } from '../../fakes/VirtualClock';
+import { TownMapView } from '../map/TownMapView';
+import type { BrowserPhone } from './BrowserPhone';
+import { createFileUri } from './objectUrls';
+
+const FRAME_INTERVAL_MS = 50;
+
+export function createBrowserViews({
+  platform,
+  viewfinder,
+}: BrowserPhone): PlatformViews {
+  async function streamFrames(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      await viewfinder.loadCurrentFrame();
+      await waitForDelay(systemClock, FRAME_INTERVAL_MS);
+    }
+  }
+
+  function CameraView(props: CameraViewProps): ReactElement {
+    const { isActive, style } = props;
+    const jpeg = useStore(viewfinder.store, state => state.jpeg);
+    useFakeCameraSession(platform.camera, props);
+    useEffect(() => {
+      const controller = new AbortController();
+      if (isActive) {
+        void streamFrames(controller.signal);
+      }
+      return () => controller.abort();
+    }, [isActive]);
+    return (
+      <View style={style}>
+        {isActive && jpeg && (
+          <img
+            className="viewfinder"
+            alt=""
+            decoding="sync"
+            src={createFileUri('viewfinder.jpg', jpeg)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return { ...createFakeViews(platform), CameraView, MapView: TownMapView };
+}

@@ -70,14 +70,14 @@ export function createSignedUploader({
 
     async put(key, file, onProgress, signal) {
       const sendFile = (upload: SignedUpload): Promise<PutFileResponse> =>
-        runAbortable(signal, () =>
-          transfer.putFile({
+        transfer
+          .putFile({
             ...upload,
             fileUri: files.getUri(file.path),
             signal,
             onProgress,
-          }),
-        ).catch(error => Promise.reject(toBackendError(error)));
+          })
+          .catch(error => Promise.reject(toBackendError(error)));
 
       const prepared = await runAbortable(signal, () =>
         takePreparedUpload(key),

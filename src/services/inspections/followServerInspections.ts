@@ -60,6 +60,17 @@ export function followServerInspections(
     }
   }
 
+  /** `completeUpload` also starts the analysis, and its first call may have ended before that step. */
+  async function repeatCompletions(): Promise<void> {
+    for (const { id, status } of listInspections(
+      inspections.store.getState(),
+    )) {
+      if (status === 'uploaded' && isFollowing) {
+        await inspectionBackend.completeUpload(id, []);
+      }
+    }
+  }
+
   function watchInspection(inspectionId: string): Unsubscribe {
     return inspectionBackend.watchInspection(
       inspectionId,
@@ -81,7 +92,7 @@ export function followServerInspections(
       platform.network.getState().connection !== 'none' &&
       !session.store.getState().isExpired;
     if (isFollowing && !wasFollowing) {
-      pullConfirmedInspections().catch(retryLater);
+      pullConfirmedInspections().then(repeatCompletions).catch(retryLater);
     }
 
     const followedIds = listInspections(inspections.store.getState())

@@ -15,6 +15,8 @@ const cursorSchema = z.object({
   /** The unsent seqs below `nextSeq`: at most one per transfer slot. */
   openSeqs: z.array(storedIndexSchema),
   sentChunkCount: storedIndexSchema,
+  /** The seqs that the sent chunks omit, because their records cannot be read. */
+  unreadableSeqs: z.array(z.number()),
 });
 type CursorState = z.infer<typeof cursorSchema>;
 
@@ -25,7 +27,8 @@ export interface UploadCursor {
   listUnsentSeqs(): number[];
   markCaptureSent(seq: number): void;
   getSentChunkCount(): number;
-  markChunkSent(): void;
+  getUnreadableSeqs(): readonly number[];
+  markChunkSent(unreadableSeqs: number[]): void;
 }
 
 export function openUploadCursor(
@@ -48,6 +51,7 @@ export function openUploadCursor(
     nextSeq: 0,
     openSeqs: [],
     sentChunkCount: 0,
+    unreadableSeqs: [],
   };
 
   function saveState(): void {
@@ -55,6 +59,7 @@ export function openUploadCursor(
       nextSeq: formatIndex(state.nextSeq),
       openSeqs: state.openSeqs.map(formatIndex),
       sentChunkCount: formatIndex(state.sentChunkCount),
+      unreadableSeqs: state.unreadableSeqs,
     });
   }
 
@@ -77,7 +82,9 @@ export function openUploadCursor(
       saveState();
     },
     getSentChunkCount: () => state.sentChunkCount,
-    markChunkSent() {
+    getUnreadableSeqs: () => state.unreadableSeqs,
+    markChunkSent(unreadableSeqs) {
+      state.unreadableSeqs.push(...unreadableSeqs);
       state.sentChunkCount++;
       saveState();
     },

@@ -1,4 +1,9 @@
-import { getChunkCount, type Inspection } from '@kerbline/contract';
+import {
+  CAPTURES_PER_CHUNK,
+  getChunkCount,
+  type CaptureChunk,
+  type Inspection,
+} from '@kerbline/contract';
 import { BackendError } from '../../backend/backendError';
 import { isUploadConfirmed } from '../inspections/localInspection';
 import { runWithRetry } from './retry';
@@ -16,21 +21,29 @@ function saveDocument(run: UploadRun): Promise<Inspection> {
   });
 }
 
+function listOmittedSeqs(
+  { index, captures }: CaptureChunk,
+  imageCount: number,
+): number[] {
+  const listedSeqs = new Set(captures.map(capture => capture.seq));
+  return Array.from(
+    { length: CAPTURES_PER_CHUNK },
+    (_, offset) => index * CAPTURES_PER_CHUNK + offset,
+  ).filter(seq => seq < imageCount && !listedSeqs.has(seq));
+}
+
 async function sendChunks(run: UploadRun): Promise<void> {
-  const { captureLog, context, cursor, inspection } = run;
-  while (cursor.getSentChunkCount() < getChunkCount(inspection.imageCount)) {
+  const { captureLog, context, cursor } = run;
+  const { id, imageCount, orgId } = run.inspection;
+  while (cursor.getSentChunkCount() < getChunkCount(imageCount)) {
     const index = cursor.getSentChunkCount();
-    const captures = captureLog.readChunk(index);
-    if (captures.length > 0) {
+    const chunk = { orgId, index, captures: captureLog.readChunk(index) };
+    if (chunk.captures.length > 0) {
       await runWithRetry(run, `chunk ${index}`, () =>
-        context.inspectionBackend.saveCaptureChunk(inspection.id, {
-          orgId: inspection.orgId,
-          index,
-          captures,
-        }),
+        context.inspectionBackend.saveCaptureChunk(id, chunk),
       );
     }
-    cursor.markChunkSent();
+    cursor.markChunkSent(listOmittedSeqs(chunk, imageCount));
   }
 }
 
@@ -51,7 +64,7 @@ function sendUnsentCaptures(run: UploadRun): Promise<void> {
 /** Asks the server what it lacks, then sends it again or declares it lost, until nothing is missing. */
 async function confirmUpload(run: UploadRun): Promise<Inspection> {
   const { context, inspection } = run;
-  const lostSeqs: number[] = [];
+  const lostSeqs = [...run.cursor.getUnreadableSeqs()];
   for (let round = 0; round < MAX_CONFIRMATION_ROUND_COUNT; round++) {
     const { status, missingSeqs } = await runWithRetry(run, 'completion', () =>
       context.inspectionBackend.completeUpload(inspection.id, lostSeqs),

@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { useStore } from 'zustand';
+import { useIsRecording } from './useIsRecording';
 import { useAppServices, UserServicesContext } from './useServices';
 
 /** An expired sign-in returns to the sign-in screen only after the recording has ended. */
@@ -9,5 +10,6 @@ export function useIsSignInRequired(): boolean {
     useAppServices().session.store,
     session => session.isExpired,
   );
-  return user === null || isExpired;
+  const isRecording = useIsRecording();
+  return user === null || (isExpired && !isRecording);
 }

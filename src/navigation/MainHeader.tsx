@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton, Typography } from '../components/common';
 import { StorageProblemBanner } from '../components/header/StorageProblemBanner';
+import { UploadBar } from '../components/uploads/UploadBar';
 import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme';
 import type { MainTabRoutes } from '../types/navigation';
@@ -19,7 +20,6 @@ export function MainHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
-  const uploadBar = null;
   return (
     <View
       style={[
@@ -35,14 +35,14 @@ export function MainHeader({
         <Typography role="heading" variant="title">
           {t(`tabs.${tabName}`)}
         </Typography>
-        <View style={styles.fill}>{isLandscape && uploadBar}</View>
+        <View style={styles.fill}>{isLandscape && <UploadBar />}</View>
         <RoundButton
           icon="gear"
           label={t('settings:title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      {!isLandscape && uploadBar}
+      {!isLandscape && <UploadBar />}
       <StorageProblemBanner />
     </View>
   );

@@ -3,9 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { TabNavigationState } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RecordingOutcomeDialog } from '../components/assess/RecordingOutcomeDialog';
+import { useUserServices } from '../hooks/useServices';
+import { AssessScreen } from '../screens/main/assess/AssessScreen';
+import { UploadsScreen } from '../screens/main/uploads/UploadsScreen';
 import { WorkOrdersScreen } from '../screens/main/workOrders/WorkOrdersScreen';
 import type { MainTabRoutes } from '../types/navigation';
 import { MainHeader } from './MainHeader';
@@ -24,6 +27,7 @@ function renderLayout({
     <>
       <MainHeader tabName={state.routes[state.index].name} />
       {children}
+      <RecordingOutcomeDialog />
     </>
   );
 }
@@ -34,8 +38,16 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function MainTabs(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The tabs mount anew when a recording ends.
+  const { recorder } = useUserServices();
+  const [initialRouteName] = useState<keyof MainTabRoutes>(() =>
+    recorder.store.getState().lastOutcome?.result === 'queued'
+      ? 'Uploads'
+      : 'Assess',
+  );
   return (
     <Tabs.Navigator
+      initialRouteName={initialRouteName}
       layout={renderLayout}
       tabBar={renderTabBar}
       screenOptions={{
@@ -43,8 +55,8 @@ export function MainTabs(): ReactElement {
         sceneStyle: { paddingLeft: insets.left, paddingRight: insets.right },
       }}
     >
-      <Tabs.Screen name="Assess" component={View} />
-      <Tabs.Screen name="Uploads" component={View} />
+      <Tabs.Screen name="Assess" component={AssessScreen} />
+      <Tabs.Screen name="Uploads" component={UploadsScreen} />
       <Tabs.Screen name="WorkOrders" component={WorkOrdersScreen} />
     </Tabs.Navigator>
   );

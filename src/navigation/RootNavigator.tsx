@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useIsSignInRequired } from '../hooks/useIsSignInRequired';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { RecordingScreen } from '../screens/main/assess/RecordingScreen';
 import { LocationPickerScreen } from '../screens/main/workOrders/LocationPickerScreen';
 import { MarkDoneScreen } from '../screens/main/workOrders/MarkDoneScreen';
 import { PhotoViewerScreen } from '../screens/main/workOrders/PhotoViewerScreen';
@@ -17,14 +19,23 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 /** Every screen is pushed as a card: on iOS a native modal would cover the sheets and toasts. */
 export function RootNavigator(): ReactElement {
   const isSignInRequired = useIsSignInRequired();
+  const isRecording = useIsRecording();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {isSignInRequired ? (
+      {isRecording && (
+        <Stack.Screen
+          name="Recording"
+          component={RecordingScreen}
+          options={{ animation: 'fade' }}
+        />
+      )}
+      {isSignInRequired && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
         </Stack.Group>
-      ) : (
+      )}
+      {!isSignInRequired && !isRecording && (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen

@@ -12,6 +12,7 @@ export type RootRoutes = WorkOrderRoutes & {
   SignIn: undefined;
   VerifyCode: { email: string };
   Main: NavigatorScreenParams<MainTabRoutes> | undefined;
+  Recording: undefined;
   Inspection: { inspectionId: string };
   Settings: undefined;
   Credits: undefined;

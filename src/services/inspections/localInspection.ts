@@ -1,6 +1,9 @@
 import { inspectionSchema, type Inspection } from '@kerbline/contract';
 import { z } from 'zod';
 
+const MAX_IGNORED_SKIPPED_COUNT = 5;
+const MIN_COMPLETE_COVERAGE = 0.98;
+
 /**
  * - `exhausted`: a request failed 10 times.
  * - `refused`: the server or the URL policy rejected a request.
@@ -32,10 +35,20 @@ export function canDeleteLocalCopy(inspection: LocalInspection): boolean {
   return isUploadConfirmed(inspection) && inspection.localByteCount > 0;
 }
 
+type CaptureCounts = Pick<Inspection, 'imageCount' | 'skippedCount'>;
+
 /** The share of the due captures that were saved. */
 export function computeCoverage({
   imageCount,
   skippedCount,
-}: Pick<Inspection, 'imageCount' | 'skippedCount'>): number {
+}: CaptureCounts): number {
   return skippedCount === 0 ? 1 : imageCount / (imageCount + skippedCount);
+}
+
+/** Ignores the few captures that are due while the camera starts. */
+export function isCoverageIncomplete(counts: CaptureCounts): boolean {
+  return (
+    counts.skippedCount > MAX_IGNORED_SKIPPED_COUNT &&
+    computeCoverage(counts) < MIN_COMPLETE_COVERAGE
+  );
 }

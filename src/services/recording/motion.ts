@@ -34,7 +34,9 @@ export interface Motion extends Pose, TimedPosition {
   isSpeedReported: boolean;
 }
 
-export function isFixAccurate({ accuracyM }: LocationFix): boolean {
+export function isFixAccurate({
+  accuracyM,
+}: Pick<LocationFix, 'accuracyM'>): boolean {
   return accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
 }
 

@@ -1,10 +1,14 @@
 import { CAPTURE_INTERVAL_M } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
+import type { CancelTimer } from '../../platform/clock/clock';
 import type { PermissionStatus } from '../../platform/permissions/permissions';
 import type { Platform } from '../../platform/platform';
 import type { ReadonlyStore } from '../../types/store';
+import { startInterval } from './startInterval';
 
-export const MIN_FREE_BYTES = 500e6;
+/** At 100 km/h the images of this interval take 12 MB, well within the 500 MB reserve. */
+const POLL_INTERVAL_MS = 5000;
+const MIN_FREE_BYTES = 500e6;
 const MIN_BATTERY_LEVEL = 0.05;
 /** A 1920x1080 road photo at JPEG quality 80. */
 const TYPICAL_IMAGE_BYTES = 350_000;
@@ -30,8 +34,8 @@ export interface ReadinessState {
 /** Whether the phone can record. It is checked again on each return to the app. */
 export interface Readiness {
   store: ReadonlyStore<ReadinessState>;
-  /** Storage and the location switch send no events, so their observers poll this. */
-  refreshState(): Promise<void>;
+  /** Checks now and every 5 s, because free space and the location switch send no events. */
+  startPolling(): CancelTimer;
   requestPermissions(): Promise<void>;
   dispose(): void;
 }
@@ -47,6 +51,7 @@ export function isStorageLow(freeBytes: number | null): boolean {
 }
 
 export function createReadiness({
+  clock,
   files,
   lifecycle,
   location,
@@ -117,7 +122,10 @@ export function createReadiness({
 
   return {
     store,
-    refreshState,
+    startPolling() {
+      void refreshState();
+      return startInterval(clock, refreshState, POLL_INTERVAL_MS);
+    },
     async requestPermissions() {
       for (const name of ['camera', 'location'] as const) {
         if ((await permissions.check(name)) !== 'granted') {

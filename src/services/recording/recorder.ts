@@ -38,7 +38,9 @@ export interface Recorder {
   /** Requests the permissions, and does nothing if `Readiness` then has a blocker. Rejects when the disk cannot be written. */
   start(name: string): Promise<void>;
   resumeInterrupted(inspectionId: string): Promise<void>;
-  finishInterrupted(inspectionId: string): Promise<void>;
+  finishInterrupted(
+    inspectionId: string,
+  ): Promise<RecordingOutcome['result'] | null>;
   stop(): Promise<void>;
   setPaused(isPaused: boolean): void;
   /** Receives the recording screen's camera. */
@@ -87,10 +89,12 @@ export function createRecorder(
   }));
   let active: ActiveRecording | null = null;
   let stopMonitoring: Unsubscribe | null = null;
-  let lastCommand = recoverRecordings(context, inspections);
+  let lastCommand: Promise<unknown> = recoverRecordings(context, inspections);
 
   /** Commands run one after another, so that a double tap finds the work already done. */
-  function enqueueCommand(command: () => Promise<void>): Promise<void> {
+  function enqueueCommand<Result>(
+    command: () => Promise<Result>,
+  ): Promise<Result> {
     const result = lastCommand.then(command);
     lastCommand = result.catch(() => {});
     return result;
@@ -193,11 +197,13 @@ export function createRecorder(
       }),
     finishInterrupted: inspectionId =>
       enqueueCommand(async () => {
-        if (isInterrupted(inspectionId)) {
-          const saved = await loadRecording(inspectionId);
-          const result = await closeInspection(inspectionId, saved);
-          store.setState({ lastOutcome: { reason: 'user', result } });
+        if (!isInterrupted(inspectionId)) {
+          return null;
         }
+        const saved = await loadRecording(inspectionId);
+        const result = await closeInspection(inspectionId, saved);
+        store.setState({ lastOutcome: { reason: 'user', result } });
+        return result;
       }),
     stop: () => stopRecording('user'),
     setPaused: isPaused => active?.setPaused(isPaused),

@@ -2,20 +2,16 @@ import type { Unsubscribe } from '../../types/store';
 import type { SurveyContext } from '../surveyContext';
 import { isStorageLow, type Readiness } from './readiness';
 import type { StopReason } from './recordingState';
-import { startInterval } from './startInterval';
-
-/** At 100 km/h the images of this interval take 12 MB, well within the 500 MB reserve. */
-const POLL_INTERVAL_MS = 5000;
 
 /** Keeps the screen on, warns when storage or power gets low, and requests a stop before either runs out. */
 export function monitorResources(
-  { alerts, platform: { clock, power } }: SurveyContext,
+  { alerts, platform: { power } }: SurveyContext,
   readiness: Readiness,
   requestStop: (reason: StopReason) => void,
 ): Unsubscribe {
   const cleanups = [
     power.acquireWakeLock(),
-    startInterval(clock, readiness.refreshState, POLL_INTERVAL_MS),
+    readiness.startPolling(),
     readiness.store.subscribe(({ blocker, freeBytes }, previous) => {
       if (blocker === 'storageFull' || blocker === 'batteryEmpty') {
         requestStop(blocker);

@@ -14,6 +14,8 @@ export interface UploadProgressState {
   /** `sentCount` of `totalCount` covers every inspection since the queue was last empty. */
   sentCount: number;
   totalCount: number;
+  /** Estimated from each inspection's mean image size. */
+  remainingByteCount: number;
   /** Null until the speed is known. */
   remainingMs: number | null;
   /** Of the inspections that the server has not confirmed. */
@@ -45,6 +47,7 @@ export function createUploadProgress(clock: Clock): UploadProgress {
     return {
       sentCount,
       totalCount: sentCount,
+      remainingByteCount: 0,
       remainingMs: null,
       uploadedCountById: {},
       unsentImageCount: 0,
@@ -69,10 +72,14 @@ export function createUploadProgress(clock: Clock): UploadProgress {
       const state = buildState(confirmedCount);
       for (const { inspection, sentCount } of uploads) {
         state.uploadedCountById[inspection.id] = sentCount;
-        state.unsentImageCount += inspection.imageCount - sentCount;
+        const { imageCount, localByteCount } = inspection;
+        const unsentCount = imageCount - sentCount;
+        state.unsentImageCount += unsentCount;
         if (isUploadPending(inspection)) {
           state.sentCount += sentCount;
-          state.totalCount += inspection.imageCount;
+          state.totalCount += imageCount;
+          state.remainingByteCount +=
+            unsentCount && (unsentCount * localByteCount) / imageCount;
         }
       }
       state.remainingMs = estimateDurationMs(

@@ -1,0 +1,94 @@
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function recordInspection(
+  { tap, fill, waitForText, control }: ScenarioContext,
+  name: string,
+  distanceM: number,
+): Promise<void> {
+  await tap('Assess');
+  await fill('Inspection name (optional)', name);
+  await tap('Start');
+  await waitForText('Recording');
+  await control(async (phone, metres) => {
+    await phone.drive(metres);
+    await phone.park();
+  }, distanceM);
+  await tap('Stop');
+  await waitForText('Queued');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'analyzed',
+    seed: 'shared',
+    beforeLaunch: phone => phone.setConnection('cellular'),
+    async run(context) {
+      const { tap, waitForText, capture, control } = context;
+      await recordInspection(context, 'North district', 400);
+      await waitForText('School routes');
+      await capture('waiting-for-wifi', ['small', 'landscape', 'largeText']);
+
+      await control(phone => phone.setConnection('wifi', true));
+      await waitForText('This Wi-Fi may cost money');
+      await capture('metered-wifi', ['small', 'landscape']);
+      await tap('Wait');
+      await capture('metered-wifi-declined');
+    },
+  },
+  {
+    name: 'transfer',
+    beforeLaunch: phone => phone.setConnection('cellular'),
+    async run(context) {
+      const { tap, waitForText, capture, control } = context;
+      await tap('Uploads');
+      await waitForText('Go to Assess');
+      await capture('empty', ['small']);
+
+      await recordInspection(
+        context,
+        'Bus route 12 from the station to the hospital, both directions, after the frost',
+        100,
+      );
+      await control(phone => {
+        phone.platform.transfer.latencyMs = 1000;
+        const unsubscribe = phone.user.uploadQueue.store.subscribe(state => {
+          if (state.sentCount >= 12) {
+            phone.platform.transfer.fault = 503;
+            unsubscribe();
+          }
+        });
+        phone.setConnection('wifi');
+      });
+      await waitForText(/ left$/, 60_000);
+      await capture('uploading', ['small', 'largeText']);
+
+      await control(phone => phone.setForeground(false));
+      await waitForText('Open app to continue');
+      await capture('background');
+
+      await control(async phone => {
+        phone.setForeground(true);
+        while (phone.user.uploadQueue.store.getState().totalCount > 0) {
+          await phone.clock.advanceBy(60_000);
+        }
+      });
+      await waitForText('Failed');
+      await capture('failed', ['small']);
+
+      await control(({ platform }) => {
+        const imagePaths = platform.disk
+          .listFilePaths()
+          .filter(path => path.includes('/inspections/'));
+        platform.disk.removePath(imagePaths[imagePaths.length - 1]);
+        platform.transfer.fault = null;
+      });
+      await tap('Retry');
+      await waitForText(/was left out\.$/, 60_000);
+      await capture('image-lost');
+
+      await tap(/^Options for/);
+      await waitForText('Delete local copy');
+      await capture('menu', ['small']);
+    },
+  },
+];

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { InspectionList } from '../../../components/uploads/InspectionList';
+
+export function UploadsScreen(): ReactElement {
+  return <InspectionList />;
+}

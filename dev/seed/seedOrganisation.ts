@@ -2,6 +2,7 @@ import type { Organisation } from '@kerbline/contract';
 import type { UserDocument } from '../../functions/src/auth/users';
 import type { AdminClient } from '../backend/adminClient';
 import { renderPhoto } from '../world/frames/renderPhoto';
+import { seedInspections } from './inspections';
 import { SEED_ORGANISATIONS, type SeedOrganisation } from './organisations';
 import { seedRoads } from './roads';
 import type { SeedContext } from './seedContext';
@@ -12,6 +13,7 @@ const SEEDERS: Partial<
   Record<SeedPart, (context: SeedContext) => Promise<void>>
 > = {
   roads: seedRoads,
+  inspections: seedInspections,
 };
 
 async function seedMembers({

@@ -7,7 +7,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../../src/platform/map/map';
 import {
   applyPalette,
@@ -43,7 +43,7 @@ export function TownMapView({
   const [map, setMap] = useState<MapLibreMap | null>(null);
 
   const reportViewport = useEffectEvent((newMap: MapLibreMap) =>
-    onViewportChange?.(getViewport(newMap)),
+    onViewportChange?.(getViewport(newMap, padding)),
   );
   const showTarget = useEffectEvent((newMap: MapLibreMap) =>
     moveToTarget(newMap, targetRef.current, padding, 0),
@@ -93,7 +93,7 @@ export function TownMapView({
   }));
 
   return (
-    <View style={style} aria-label={accessibilityLabel}>
+    <View style={[styles.frame, style]} aria-label={accessibilityLabel}>
       <div ref={containerRef} className="town-map" />
       {map &&
         markers?.map(marker => (
@@ -102,3 +102,5 @@ export function TownMapView({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

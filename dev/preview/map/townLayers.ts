@@ -2,7 +2,8 @@ import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
 import type { TownPalette } from './townPalette';
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
-const STREET_KINDS = ['primary', 'secondary', 'residential'];
+const MAJOR_STREET_KINDS = ['primary', 'secondary'];
+const STREET_KINDS = [...MAJOR_STREET_KINDS, 'residential'];
 
 function matchKind(...kinds: string[]): ExpressionSpecification {
   return ['in', ['get', 'kind'], ['literal', kinds]];
@@ -47,7 +48,7 @@ const STREET_WIDTH_M: ExpressionSpecification = [
   8,
 ];
 
-/** The town, then the app's `overlays`. */
+/** The town, then the app's lines and circles. */
 export function buildLayers(palette: TownPalette): LayerSpecification[] {
   const buildLineLayer = (
     id: string,
@@ -113,12 +114,18 @@ export function buildLayers(palette: TownPalette): LayerSpecification[] {
     ),
     buildLineLayer(
       'street',
-      STREET_KINDS,
+      ['residential'],
       palette.road,
       scaleWidth(STREET_WIDTH_M),
     ),
+    buildLineLayer(
+      'major-street',
+      MAJOR_STREET_KINDS,
+      palette.majorRoad,
+      scaleWidth(STREET_WIDTH_M),
+    ),
     buildLabelLayer(['residential'], 14.3),
-    buildLabelLayer(['primary', 'secondary', 'river'], 12.5),
+    buildLabelLayer([...MAJOR_STREET_KINDS, 'river'], 12.5),
     {
       id: 'overlay-line',
       type: 'line',

@@ -105,7 +105,10 @@ function getUncoveredSize(
   { top, bottom } = NO_PADDING,
 ): MapSize {
   const { clientWidth, clientHeight } = map.getContainer();
-  return { width: clientWidth, height: clientHeight - top - bottom };
+  return {
+    width: clientWidth,
+    height: Math.max(1, clientHeight - top - bottom),
+  };
 }
 
 export function moveToTarget(
@@ -129,10 +132,8 @@ export function moveToTarget(
   });
 }
 
-export function getViewport(map: MapLibreMap): MapViewport {
-  const [[west, south], [east, north]] = map.getBounds().toArray();
-  return {
-    bounds: { south, west, north, east },
-    zoom: map.getZoom() + ZOOM_OFFSET,
-  };
+/** As on the phone, the viewport excludes the padding. */
+export function getViewport(map: MapLibreMap, padding: Padding): MapViewport {
+  const target = { center: map.getCenter(), zoom: map.getZoom() + ZOOM_OFFSET };
+  return computeViewport(target, getUncoveredSize(map, padding));
 }

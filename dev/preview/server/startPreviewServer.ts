@@ -3,7 +3,7 @@ import { LOOPBACK_HOST } from '../../backend/addresses';
 import type { HttpServer } from '../../backend/httpServer';
 import { createApiPlugin, type ApiOptions } from './apiPlugin';
 
-interface PreviewServerOptions extends ApiOptions {
+export interface PreviewServerOptions extends ApiOptions {
   /** 0 selects a free port. */
   port: number;
   hasHotReload: boolean;

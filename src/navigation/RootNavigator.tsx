@@ -11,6 +11,8 @@ import { PhotoViewerScreen } from '../screens/main/workOrders/PhotoViewerScreen'
 import { WorkOrderCameraScreen } from '../screens/main/workOrders/WorkOrderCameraScreen';
 import { WorkOrderDetailScreen } from '../screens/main/workOrders/WorkOrderDetailScreen';
 import { WorkOrderEditorScreen } from '../screens/main/workOrders/WorkOrderEditorScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { RootRoutes } from '../types/navigation';
 import { MainTabs } from './MainTabs';
 
@@ -38,6 +40,8 @@ export function RootNavigator(): ReactElement {
       {!isSignInRequired && !isRecording && (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Screen
             name="LocationPicker"
             component={LocationPickerScreen}

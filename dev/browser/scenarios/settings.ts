@@ -1,0 +1,67 @@
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'preferences',
+    async run({ capture, scrollTo, tap, waitForText }) {
+      await tap('Settings');
+      await waitForText('Preferences');
+      await capture('top', ['small', 'largeText']);
+
+      await tap('Wi-Fi only upload');
+      await waitForText('Use mobile data');
+      await capture('mobile-data-warning', ['small']);
+      await tap('Cancel');
+
+      await tap('Default category');
+      await waitForText('Guardrail');
+      await capture('category-sheet');
+      await tap('Guardrail');
+
+      await scrollTo('Open source and data');
+      await capture('bottom', ['small']);
+      await tap('Open source and data');
+      await waitForText('Data and models');
+      await capture('credits');
+    },
+  },
+  {
+    name: 'local-data',
+    beforeLaunch: phone => phone.setConnection('cellular'),
+    async run({ capture, control, tap, waitForText }) {
+      await tap('Start');
+      await waitForText('Stop');
+      await control(phone => phone.drive(60));
+      await tap('Stop');
+      await tap('Settings');
+      await tap('Sign out');
+      await waitForText('Stay signed in');
+      await capture('sign-out-unsent');
+      await tap('Stay signed in');
+
+      await control(({ user: { inspections }, clock }) => {
+        const [id] = Object.keys(inspections.store.getState().inspectionById);
+        inspections.updateInspection(id, {
+          status: 'uploaded',
+          uploadedAt: clock.now(),
+        });
+      });
+      await tap('Storage used');
+      await waitForText('Free space');
+      await capture('free-space');
+    },
+  },
+  {
+    name: 'storage-problem',
+    beforeLaunch: phone =>
+      phone.platform.disk.setValue(
+        'device',
+        'settings',
+        '{"version":99,"value":{}}',
+      ),
+    async run({ capture, waitForText }) {
+      await waitForText('Some saved data could not be opened');
+      await capture('storage-problem');
+    },
+  },
+];

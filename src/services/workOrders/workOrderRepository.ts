@@ -40,7 +40,6 @@ export interface WorkOrderRepository {
   /** The listed orders, unsorted. Returns the same array until `revision` rises. */
   getEntries(): readonly WorkOrderEntry[];
   getUnsentEntries(): WorkOrderEntry[];
-  hasUnreadableRecords(): boolean;
   /** Throws when storage cannot be written; a record is shown only after it is stored. */
   saveRecords(records: readonly WorkOrderRecord[]): void;
   /** Does nothing when the order is unknown. */
@@ -167,7 +166,6 @@ export function createWorkOrderRepository({
       return listedEntries;
     },
     getUnsentEntries: () => [...unsentEntryById.values()],
-    hasUnreadableRecords: () => replacementKeyById.size > 0,
     saveRecords,
     updateRecord(id, update) {
       const entry = getEntry(id);

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { WorkOrderBackend } from '../../backend/workOrderBackend';
 import { createPersistedStore } from '../../store/persistedStore';
+import type { ReportStorageProblem } from '../../store/storageProblemStore';
 import type { ReadonlyStore } from '../../types/store';
 import {
   createAttachmentSync,
@@ -52,7 +53,12 @@ export function createWorkOrderService(
   backend: WorkOrderBackend,
   { uploadGate, uploadQueue }: AttachmentUploads,
 ): WorkOrderService {
-  const { profile, userStorage, reportStorageProblem: reportProblem } = context;
+  const { profile, userStorage } = context;
+  let hasUnreadableRecord = false;
+  const reportProblem: ReportStorageProblem = (key, problem) => {
+    hasUnreadableRecord = true;
+    context.reportStorageProblem(key, problem);
+  };
   const { clock } = context.platform;
   const disposal = new AbortController();
   const stateStorage = userStorage.openStorage('workOrderState');
@@ -85,7 +91,7 @@ export function createWorkOrderService(
 
   // Once per launch, after the first successful sync. An unreadable record may refer to any file.
   const cancelCleanup = recordSync.status.subscribe(({ phase }) => {
-    if (phase === 'idle' && !repository.hasUnreadableRecords()) {
+    if (phase === 'idle' && !hasUnreadableRecord) {
       cancelCleanup();
       attachmentFiles
         .removeUnusedFiles(
@@ -117,7 +123,10 @@ export function createWorkOrderService(
     fetchEvents: workOrderId => backend.fetchEvents(workOrderId),
     fetchMemberName: userId => backend.fetchMemberName(userId),
     drafts,
-    view: createWorkOrderViewStore(context.deviceStorage, reportProblem),
+    view: createWorkOrderViewStore(
+      context.deviceStorage,
+      context.reportStorageProblem,
+    ),
     syncStatus: recordSync.status,
     syncNow() {
       void attachmentSync.requestRun();

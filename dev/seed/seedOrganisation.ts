@@ -6,15 +6,15 @@ import { seedInspections } from './inspections';
 import { SEED_ORGANISATIONS, type SeedOrganisation } from './organisations';
 import { seedRoads } from './roads';
 import type { SeedContext } from './seedContext';
+import { seedWorkOrders } from './workOrders';
 
-export type SeedPart = 'roads' | 'workOrders' | 'inspections';
-
-const SEEDERS: Partial<
-  Record<SeedPart, (context: SeedContext) => Promise<void>>
-> = {
+const SEEDERS = {
   roads: seedRoads,
+  workOrders: seedWorkOrders,
   inspections: seedInspections,
 };
+
+export type SeedPart = keyof typeof SEEDERS;
 
 async function seedMembers({
   firestore,
@@ -53,7 +53,7 @@ export async function seedOrganisation(
       objectStore.putObject(key, await renderPhoto(category), 'image/jpeg'),
   };
   await seedMembers(context);
-  await Promise.all(parts.map(part => SEEDERS[part]?.(context)));
+  await Promise.all(parts.map(part => SEEDERS[part](context)));
 }
 
 /** The first organisation gets all sample data; the second stays empty, as on a customer's first day. */

@@ -11,6 +11,7 @@ export * from './membership';
 export * from './polyline';
 export * from './roads';
 export * from './signIn';
+export * from './text';
 export * from './transcription';
 export * from './workOrder';
 export * from './workOrderCategory';

@@ -3,6 +3,7 @@ import { latitudeSchema, longitudeSchema } from './geodesy';
 import { epochMsSchema, idSchema } from './identifiers';
 import { captureRefSchema } from './inspection';
 import { attachmentKeySchema } from './media';
+import { createTextSchema } from './text';
 import { MAX_VOICE_NOTE_DURATION_MS } from './transcription';
 import { WORK_ORDER_CATEGORIES } from './workOrderCategory';
 
@@ -40,8 +41,8 @@ export type VoiceNote = z.infer<typeof voiceNoteSchema>;
 
 /** The fields of the editor. The owner, the assignee and an admin may change them. */
 export const workOrderContentSchema = z.object({
-  title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
-  description: z.string().max(MAX_DESCRIPTION_LENGTH),
+  title: createTextSchema(MAX_TITLE_LENGTH).trim().min(1),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
   category: z.enum(WORK_ORDER_CATEGORIES),
   priority: z.enum(WORK_ORDER_PRIORITIES),
   lat: latitudeSchema,
@@ -53,13 +54,13 @@ export const workOrderContentSchema = z.object({
   /** The survey image that shows the damage; only its anonymized preview is ever displayed. */
   captureRef: captureRefSchema.nullable(),
   /** The detected damage that the order was created from. */
-  defectId: z.string().max(128).nullable(),
+  defectId: createTextSchema(128).nullable(),
 });
 export type WorkOrderContent = z.infer<typeof workOrderContentSchema>;
 
 /** The fields of the Mark Done form. */
 export const workOrderCompletionSchema = z.object({
-  completionNote: z.string().max(MAX_COMPLETION_NOTE_LENGTH).nullable(),
+  completionNote: createTextSchema(MAX_COMPLETION_NOTE_LENGTH).nullable(),
   completionPhotoKey: photoKeySchema.nullable(),
 });
 export type WorkOrderCompletion = z.infer<typeof workOrderCompletionSchema>;

@@ -1,0 +1,1 @@
+"""Trains, exports and calibrates the road damage detector."""

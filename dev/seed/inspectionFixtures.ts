@@ -10,9 +10,9 @@ import type { MemberName } from './organisations';
 /** The 20 m sections of the generated road that show each condition. */
 const SECTIONS_BY_CONDITION = {
   intact: [0, 11, 0, 1, 11],
-  repaired: [3, 10],
-  cracked: [4, 5, 9],
-  potholed: [8, 5, 8],
+  repaired: [3, 10, 2, 9, 4],
+  cracked: [5],
+  potholed: [8],
   broken: [6, 7],
   underpass: [0],
 };

@@ -1,10 +1,12 @@
-import { WORK_ORDER_CATEGORIES } from '@kerbline/contract';
+import { idSchema, WORK_ORDER_CATEGORIES } from '@kerbline/contract';
 import { randomUUID } from 'node:crypto';
 import type { Plugin } from 'vite';
 import { z } from 'zod';
 import { LOOPBACK_HOST } from '../../backend/addresses';
 import type { AdminClient } from '../../backend/adminClient';
 import { buildJsonReply, type HttpReply } from '../../backend/httpServer';
+import { buildSeedOrganisation } from '../../seed/organisations';
+import { editWorkOrderAsWebSystem } from '../../seed/workOrders';
 import { renderPhoto } from '../../world/frames/renderPhoto';
 import { buildTownGeoJson } from '../../world/townGeoJson';
 import type { PreviewConfig } from '../previewApi';
@@ -48,6 +50,18 @@ export function createApiPlugin({
       renderPhoto(
         z.enum(WORK_ORDER_CATEGORIES).parse(query.get('category')),
       ).then(buildJpegReply),
+    'POST /work-order-edit': async query => {
+      const { members } = buildSeedOrganisation(
+        idSchema.parse(query.get('orgId')),
+      );
+      const workOrderId = idSchema.parse(query.get('workOrderId'));
+      await editWorkOrderAsWebSystem(
+        admin.firestore,
+        workOrderId,
+        members.admin.userId,
+      );
+      return { status: 204 };
+    },
   };
 
   return {

@@ -43,7 +43,10 @@ type DamageRow = [
 const DAMAGE_BY_SECTION: DamageRow[][] = [
   [],
   [['manhole_cover', 12.6, 0.7, -0.5, 0.7]],
-  [['sealed_crack', 8.5, 6, -0.9, 0.5]],
+  [
+    ['sealed_crack', 8.5, 6, -0.9, 0.5],
+    ['transverse_crack', 16.6, 0.6, -0.6, 1.8],
+  ],
   [
     ['patch', 8.4, 2.6, 0, 1.3],
     ['transverse_crack', 16.6, 0.6, -1.1, 1.6],

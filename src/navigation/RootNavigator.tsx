@@ -5,6 +5,7 @@ import { useIsSignInRequired } from '../hooks/useIsSignInRequired';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { RecordingScreen } from '../screens/main/assess/RecordingScreen';
+import { InspectionScreen } from '../screens/main/results/InspectionScreen';
 import { LocationPickerScreen } from '../screens/main/workOrders/LocationPickerScreen';
 import { MarkDoneScreen } from '../screens/main/workOrders/MarkDoneScreen';
 import { PhotoViewerScreen } from '../screens/main/workOrders/PhotoViewerScreen';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactElement {
       {!isSignInRequired && !isRecording && (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="Inspection" component={InspectionScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Screen

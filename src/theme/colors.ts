@@ -77,3 +77,10 @@ export const GRADE_COLORS: Record<GradeBand, { fill: string; text: string }> = {
   5: { fill: '#DC3545', text: '#FFFFFF' },
   notRated: { fill: '#8A938D', text: '#000000' },
 };
+
+/** Detection boxes on road images, the same in both themes. */
+export const DAMAGE_BOX_COLORS = {
+  selected: '#FFD043',
+  other: '#FFFFFF',
+  text: '#000000',
+};

@@ -7,6 +7,7 @@ import {
   setRole,
   type AdminServices,
 } from './members';
+import { importRoads } from './roads/importRoads';
 
 export interface ProgramDependencies {
   /** Called only by a command that needs the server. */
@@ -75,6 +76,21 @@ export function createProgram({
     .requiredOption('--email <address>', "the member's address")
     .action(async options =>
       printResult(await disableUser(connect(), options)),
+    );
+
+  program
+    .command('import-roads')
+    .description("Replace an organisation's named roads.")
+    .argument('<file>', 'GeoJSON file of road centrelines in WGS 84')
+    .option('--organisation <id>', 'id of the organisation')
+    .option(
+      '--name-property <key>',
+      'property with the road name, in any case',
+      'name',
+    )
+    .option('--dry-run', 'only validate; needs no server or organisation')
+    .action(async (file, options) =>
+      printResult(await importRoads(file, options, () => connect().firestore)),
     );
 
   return program;

@@ -42,6 +42,16 @@ export function expandBounds(bounds: Bounds, marginM: number): Bounds {
   };
 }
 
+export function buildBoundsAround(
+  { lat, lng }: LatLng,
+  radiusM: number,
+): Bounds {
+  return expandBounds(
+    { south: lat, west: lng, north: lat, east: lng },
+    radiusM,
+  );
+}
+
 export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
   return (
     first.south <= second.north &&
@@ -96,11 +106,7 @@ export function findNearestLine<Line extends BoundedLine>(
   position: LatLng,
   radiusM: number,
 ): Line | undefined {
-  const { lat, lng } = position;
-  const searchBounds = expandBounds(
-    { south: lat, west: lng, north: lat, east: lng },
-    radiusM,
-  );
+  const searchBounds = buildBoundsAround(position, radiusM);
   let nearestLine: Line | undefined;
   let nearestDistanceM = radiusM;
   for (const line of lines) {

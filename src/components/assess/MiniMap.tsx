@@ -1,10 +1,11 @@
-import { expandBounds, type LatLng } from '@kerbline/contract';
+import { buildBoundsAround, type LatLng } from '@kerbline/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import type { RecordingSnapshot } from '../../services/recording/recordingState';
 import { createStyleHook, radii, useTheme } from '../../theme';
+import { useSurroundingLines } from '../results/network/useSurroundingLines';
 import { TrackSketch } from '../uploads/TrackSketch';
 
 const RADIUS_M = 300;
@@ -16,17 +17,15 @@ interface MiniMapProps extends Pick<RecordingSnapshot, 'trackLines'> {
 
 /** The track around the vehicle, north up. It is redrawn at each fix, not at each image. */
 export const MiniMap = memo(function MiniMap({
-  center: { lat, lng },
+  center,
   trackLines,
   size,
 }: MiniMapProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('assess');
   const { colors } = useTheme();
-  const bounds = expandBounds(
-    { south: lat, west: lng, north: lat, east: lng },
-    RADIUS_M,
-  );
+  const bounds = buildBoundsAround(center, RADIUS_M);
+  const surroundingLines = useSurroundingLines(center, RADIUS_M);
   const lines = trackLines.map(positions => ({
     positions,
     color: colors.accent,
@@ -34,7 +33,12 @@ export const MiniMap = memo(function MiniMap({
   }));
   return (
     <View accessible role="img" aria-label={t('miniMap')} style={styles.frame}>
-      <TrackSketch lines={lines} bounds={bounds} size={size} padding={0}>
+      <TrackSketch
+        lines={[...surroundingLines, ...lines]}
+        bounds={bounds}
+        size={size}
+        padding={0}
+      >
         <Circle
           cx={size / 2}
           cy={size / 2}

@@ -1,13 +1,20 @@
 import {
+  doBoundsIntersect,
   findNearestLine,
   getRoadTileKey,
+  listRoadTileKeys,
   ROAD_NAME_RADIUS_M,
+  type Bounds,
   type LatLng,
 } from '@kerbline/contract';
 import type { RoadBackend } from '../../backend/roadBackend';
 import type { ReadonlyStore } from '../../types/store';
 import { startPrefetch, type CacheContext } from '../cache/serverReads';
-import { createRoadTileCache, type RoadsState } from './roadTileCache';
+import {
+  createRoadTileCache,
+  type RoadLine,
+  type RoadsState,
+} from './roadTileCache';
 
 /** The organisation's road names. All tiles are kept on the phone, so lookups work offline. */
 export interface Roads {
@@ -15,6 +22,8 @@ export interface Roads {
   store: ReadonlyStore<RoadsState>;
   /** The nearest named road within 25 m, or null. */
   findRoadName(position: LatLng): string | null;
+  /** The centrelines near `bounds`. A road on a tile's border can occur twice. */
+  listRoadLines(bounds: Bounds): RoadLine[];
   dispose(): void;
 }
 
@@ -55,6 +64,10 @@ export function createRoads(
       const lines = cache.getRoadLines(getRoadTileKey(position));
       return findNearestLine(lines, position, ROAD_NAME_RADIUS_M)?.name ?? null;
     },
+    listRoadLines: bounds =>
+      listRoadTileKeys(bounds)
+        .flatMap(cache.getRoadLines)
+        .filter(line => doBoundsIntersect(line.bounds, bounds)),
     dispose: startPrefetch(context, ['wifi', 'cellular'], downloadRoads),
   };
 }

@@ -129,7 +129,10 @@ function readName(
   if (typeof value !== 'string' && typeof value !== 'number') {
     return '';
   }
-  const name = String(value).normalize('NFC').replace(/\s+/g, ' ').trim();
+  const name = String(value)
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
   if (name.length > MAX_NAME_LENGTH) {
     throw new Error(
       `${featureLabel}: "${nameProperty}" has ${name.length} characters; the limit is ${MAX_NAME_LENGTH}`,

@@ -5,8 +5,10 @@ import { useStore } from 'zustand';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUserServices } from '../../../hooks/useServices';
 import { countActiveFilters } from '../../../services/workOrders/workOrderQuery';
+import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 import { spacing } from '../../../theme';
 import { RoundButton, SegmentedControl, TextField } from '../../common';
+import { ExportOrdersButton } from '../../results/export/ExportOrdersButton';
 import { FilterSheet } from './FilterSheet';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -14,13 +16,13 @@ const MAX_SEARCH_LENGTH = 100;
 interface WorkOrderToolbarProps {
   /** Null while the search field is closed. */
   searchText: string | null;
-  matchCount: number;
+  matchingEntries: readonly WorkOrderEntry[];
   onSearchTextChange(searchText: string | null): void;
 }
 
 export function WorkOrderToolbar({
   searchText,
-  matchCount,
+  matchingEntries,
   onSearchTextChange,
 }: WorkOrderToolbarProps): ReactElement {
   const { t } = useTranslation(['workOrders', 'common']);
@@ -32,7 +34,7 @@ export function WorkOrderToolbar({
   const isSearching = searchText !== null;
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, isNarrow && styles.narrow]}>
       <View style={styles.fill}>
         {isSearching ? (
           <TextField
@@ -82,9 +84,10 @@ export function WorkOrderToolbar({
         badgeCount={activeCount}
         onPress={() => setIsFilterVisible(true)}
       />
+      <ExportOrdersButton entries={matchingEntries} />
       <FilterSheet
         isVisible={isFilterVisible}
-        matchCount={matchCount}
+        matchCount={matchingEntries.length}
         onClose={() => setIsFilterVisible(false)}
       />
     </View>
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 52,
   },
+  narrow: { gap: spacing.xs },
   fill: { flex: 1 },
 });

@@ -66,7 +66,7 @@ export function WorkOrdersScreen(): ReactElement {
       <View style={styles.header}>
         <WorkOrderToolbar
           searchText={searchText}
-          matchCount={matchingEntries.length}
+          matchingEntries={matchingEntries}
           onSearchTextChange={setSearchText}
         />
         <WorkOrderNotices />

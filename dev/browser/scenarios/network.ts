@@ -1,0 +1,66 @@
+import { buildSampleResults } from '../../fakes/sampleResults';
+import { storeSampleResults } from '../../seed/storeSampleResults';
+import { createRoute } from '../../world/route';
+import { getTownLoop } from '../../world/town';
+import type { Scenario, UserActions } from '../scenario';
+
+async function openNetworkMap({ tap }: UserActions): Promise<void> {
+  await tap('Uploads');
+  await tap('Map');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'map',
+    seed: 'shared',
+    async run(context) {
+      const { capture, control, tap, waitForText } = context;
+      await openNetworkMap(context);
+      await waitForText(/^Newest on top/);
+      await capture('map', ['small', 'largeText']);
+
+      await tap('Work Orders');
+      await tap('Export');
+      await waitForText('GeoJSON');
+      await capture('export-orders', ['small']);
+      await tap('Close');
+
+      await control(phone => phone.setConnection('cellular'));
+      await tap('Assess');
+      await tap('Start');
+      await waitForText('Stop');
+      await control(phone => phone.drive(160));
+      await capture('recent-coverage');
+    },
+  },
+  {
+    name: 'selection',
+    async run(context) {
+      const { admin, capture, organisation, page, waitForText } = context;
+      const { orgId, userId } = organisation.members.worker;
+      const route = createRoute([0, 300].map(getTownLoop().getPose));
+      await storeSampleResults(admin.firestore, [
+        buildSampleResults({ id: orgId, orgId, userId, route }),
+      ]);
+      await openNetworkMap(context);
+      await page.locator('.town-map[data-is-idle="true"]').click();
+      await waitForText('Open School routes');
+      await capture('selection', ['small']);
+    },
+  },
+  {
+    name: 'empty',
+    expectedConsoleMessages: [/Failed to load resource/],
+    beforeLaunch: phone => phone.setConnection('none'),
+    async run(context) {
+      const { capture, control, waitForText } = context;
+      await openNetworkMap(context);
+      await waitForText('You are offline');
+      await capture('offline');
+
+      await control(phone => phone.setConnection('wifi'));
+      await waitForText('No roads inspected yet');
+      await capture('empty');
+    },
+  },
+];

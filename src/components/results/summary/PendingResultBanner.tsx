@@ -1,0 +1,40 @@
+import type { Inspection } from '@kerbline/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isUploadConfirmed } from '../../../services/inspections/localInspection';
+import { Banner } from '../../common';
+
+const APPEARANCE_BY_STAGE = {
+  recording: { tone: 'info', icon: 'video' },
+  sending: { tone: 'neutral', icon: 'cloud-arrow-up' },
+  analyzing: { tone: 'info', icon: 'hourglass-half' },
+  uploadFailed: { tone: 'error', icon: 'triangle-exclamation' },
+  analysisFailed: { tone: 'error', icon: 'triangle-exclamation' },
+} as const;
+
+function getStage(inspection: Inspection): keyof typeof APPEARANCE_BY_STAGE {
+  if (inspection.status === 'recording') {
+    return 'recording';
+  }
+  if (inspection.status === 'failed') {
+    return isUploadConfirmed(inspection) ? 'analysisFailed' : 'uploadFailed';
+  }
+  return isUploadConfirmed(inspection) ? 'analyzing' : 'sending';
+}
+
+/** Says why an inspection has no grades yet. */
+export function PendingResultBanner({
+  inspection,
+}: {
+  inspection: Inspection;
+}): ReactElement {
+  const { t } = useTranslation('results');
+  const stage = getStage(inspection);
+  return (
+    <Banner
+      {...APPEARANCE_BY_STAGE[stage]}
+      title={t(`pending.${stage}.title`)}
+      message={t(`pending.${stage}.message`)}
+    />
+  );
+}

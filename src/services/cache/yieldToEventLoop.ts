@@ -1,0 +1,4 @@
+/** Lets touches, rendering and the shutter timer run between the steps of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}

@@ -3,6 +3,7 @@ import {
   OFFLINE_PROFILE,
   renderOfflineApp,
 } from '../../../__tests__/support/renderApp';
+import { recordInspection } from '../../../__tests__/support/surveyActions';
 import { darkColors } from '../../theme';
 
 async function pressControl(role, name) {
@@ -18,13 +19,6 @@ async function openSettings() {
 async function chooseOption(settingLabel, optionLabel) {
   await pressControl('button', new RegExp(`^${settingLabel}`));
   await pressControl('radio', optionLabel);
-}
-
-async function recordInspection(phone) {
-  await pressControl('button', 'Start');
-  await screen.findByRole('button', { name: 'Stop' });
-  await phone.drive(40);
-  await pressControl('button', 'Stop');
 }
 
 test.each([
@@ -98,7 +92,7 @@ describe('sounds off', () => {
     await pressControl('switch', 'Sounds');
     await pressControl('button', 'Back');
 
-    await recordInspection(phone);
+    await recordInspection(phone, 40);
 
     expect(phone.platform.feedback.tones).toEqual([]);
   });
@@ -148,7 +142,7 @@ describe('Wi-Fi only upload', () => {
 
 describe('storage', () => {
   test('offers no deletion while the images are unsent', async () => {
-    await recordInspection(await renderOfflineApp());
+    await recordInspection(await renderOfflineApp(), 40);
 
     await pressControl('button', 'Settings');
 
@@ -158,7 +152,7 @@ describe('storage', () => {
 
   test('frees the images of confirmed uploads', async () => {
     const phone = await renderOfflineApp();
-    await recordInspection(phone);
+    await recordInspection(phone, 40);
     await pressControl('button', 'Settings');
     const { inspections } = phone.user;
     const [inspectionId] = Object.keys(

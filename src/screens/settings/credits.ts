@@ -80,5 +80,6 @@ export const SOFTWARE_CREDITS = [
     licence: 'Apache-2.0',
     names: ['Firebase JavaScript SDK', 'Polyline Codec'],
   },
+  { licence: 'MPL-2.0', names: ['ExifReader'] },
   { licence: 'ISC', names: ['intl-pluralrules'] },
 ];

@@ -9,7 +9,7 @@ export class FakeAnalysisQueue implements AnalysisQueue {
   private readonly knownIds = new Set<string>();
 
   async enqueueTask(task: AnalysisTask) {
-    const id = `${task.inspectionId}/${task.runIndex}/${task.batchIndex}`;
+    const id = `${task.inspectionId}/${task.runIndex}/${task.step}`;
     if (!this.knownIds.has(id)) {
       this.knownIds.add(id);
       this.pendingTasks.push(task);

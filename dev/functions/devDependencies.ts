@@ -49,7 +49,11 @@ export function createDevDependencies(
       async () => 'kerbline-development-sign-in-code-key',
     ),
     analysisQueue: createCloudTasksQueue(() => FUNCTIONS_REGION),
-    modelDirectory,
+    imagePipeline: defineResource(async () => {
+      const { loadImagePipeline } =
+        await import('../../functions/src/analysis/image/imagePipeline');
+      return loadImagePipeline(modelDirectory);
+    }),
     limits: DEV_LIMITS,
     getNowMs: Date.now,
   };

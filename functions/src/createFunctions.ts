@@ -10,7 +10,10 @@ import {
   type CallableName,
   type CallableResponse,
 } from '@kerbline/contract';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import type { TaskQueueFunction } from 'firebase-functions/tasks';
 import { retryAnalysis } from './analysis/queue/retryAnalysis';
+import { defineAnalysisTask } from './analysis/queue/runAnalysisTask';
 import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
 import {
@@ -19,6 +22,7 @@ import {
   type Callable,
 } from './callable/defineCallable';
 import type { FunctionDependencies } from './dependencies';
+import { defineMaintenance } from './maintenance/runMaintenance';
 import { createAttachmentUpload } from './media/attachments';
 import { completeUpload } from './media/completeUpload';
 import { createUpload } from './media/createUpload';
@@ -32,7 +36,11 @@ import { updateWorkOrder } from './workOrders/updateWorkOrder';
 
 export type CloudFunctions = {
   [Name in CallableName]: Callable<CallableResponse<Name>>;
-} & { recordWorkOrderEvent: WorkOrderEventTrigger };
+} & {
+  recordWorkOrderEvent: WorkOrderEventTrigger;
+  runAnalysisTask: TaskQueueFunction<unknown>;
+  runMaintenance: ScheduleFunction;
+};
 
 /** Returns every deployed function by its name. */
 export function createFunctions(
@@ -95,5 +103,7 @@ export function createFunctions(
       handle: retryAnalysis,
       requestsPerMinute: 60,
     }),
+    runAnalysisTask: defineAnalysisTask(dependencies),
+    runMaintenance: defineMaintenance(dependencies),
   };
 }

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Expression } from 'firebase-functions/params';
+import type { ImagePipeline } from './analysis/image/imagePipeline';
 import type { AnalysisQueue } from './analysis/queue/analysisQueue';
 import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
@@ -17,7 +18,7 @@ export interface FunctionDependencies {
   /** The HMAC key of sign-in codes and of the addresses that they are stored under. */
   signInCodeKey: Resource<string>;
   analysisQueue: AnalysisQueue;
-  modelDirectory: string;
+  imagePipeline: Resource<ImagePipeline>;
   limits: Limits;
   getNowMs(): number;
 }

@@ -38,7 +38,11 @@ module.exports = createFunctions({
     [SIGN_IN_CODE_KEY],
   ),
   analysisQueue: createCloudTasksQueue(readRegion),
-  modelDirectory: path.join(__dirname, '../models'),
+  imagePipeline: defineResource(async () => {
+    const { loadImagePipeline } =
+      await import('./analysis/image/imagePipeline');
+    return loadImagePipeline(path.join(__dirname, '../models'));
+  }),
   limits: PRODUCTION_LIMITS,
   getNowMs: Date.now,
 });

@@ -11,9 +11,10 @@ export interface Limits {
   requestsPerMemberPerMinute: number;
   /** The number of task chains that analyze one inspection side by side. */
   analysisConcurrency: number;
+  /** Batch records are stored by index: change this only while no analysis is unfinished. */
   imagesPerBatch: number;
-  /** After this many attempts at one batch, the inspection is `failed`. */
-  attemptsPerBatch: number;
+  /** After this many attempts at one analysis task, the inspection is `failed`. */
+  attemptsPerTask: number;
 }
 
 export const PRODUCTION_LIMITS: Limits = {
@@ -25,5 +26,5 @@ export const PRODUCTION_LIMITS: Limits = {
   requestsPerMemberPerMinute: 6000,
   analysisConcurrency: 16,
   imagesPerBatch: 50,
-  attemptsPerBatch: 5,
+  attemptsPerTask: 5,
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { analysisSummarySchema } from './analysis';
 import { latitudeSchema, longitudeSchema } from './geodesy';
 import { epochMsSchema, idSchema, sha256Schema } from './identifiers';
+import { createTextSchema } from './text';
 
 export const CAPTURE_INTERVAL_M = 4;
 export const CAPTURES_PER_CHUNK = 250;
@@ -30,7 +31,7 @@ export const inspectionSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   userId: idSchema,
-  name: z.string().max(MAX_INSPECTION_NAME_LENGTH).nullable(),
+  name: createTextSchema(MAX_INSPECTION_NAME_LENGTH).nullable(),
   startedAt: epochMsSchema,
   endedAt: epochMsSchema.nullable(),
   distanceM: z.number().nonnegative(),
@@ -39,7 +40,7 @@ export const inspectionSchema = z.object({
   /** Captures that were due while the camera was busy or stopped. */
   skippedCount: z.number().int().nonnegative(),
   status: z.enum(INSPECTION_STATUSES),
-  errorMsg: z.string().max(500).nullable(),
+  errorMsg: createTextSchema(500).nullable(),
   /** The simplified track: one encoded polyline per unbroken part. */
   trackPolylines: z.array(z.string()).max(MAX_TRACK_POLYLINE_COUNT),
   /** Server only: when every capture was confirmed. With status `failed`, it marks an analysis failure. */

@@ -7,7 +7,8 @@ export const analysisTaskSchema = z.object({
   inspectionId: idSchema,
   /** The inspection's `analysisRunIndex`. A task of an earlier run does nothing. */
   runIndex: z.number().int().nonnegative(),
-  batchIndex: z.number().int().nonnegative(),
+  /** The index of a batch of images, or the final step that grades the whole inspection. */
+  step: z.union([z.number().int().nonnegative(), z.literal('grading')]),
 });
 export type AnalysisTask = z.infer<typeof analysisTaskSchema>;
 
@@ -28,6 +29,6 @@ export function enqueueFirstBatch(
   return queue.enqueueTask({
     inspectionId: inspection.id,
     runIndex: getRunIndex(inspection),
-    batchIndex: 0,
+    step: 0,
   });
 }

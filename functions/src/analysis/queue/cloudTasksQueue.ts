@@ -9,11 +9,11 @@ export function createCloudTasksQueue(getRegion: () => string): AnalysisQueue {
     async enqueueTask(task) {
       // Cloud Tasks refuses a known id, and is slow with ids that share a prefix.
       const id = computeSha256(
-        `${task.inspectionId}/${task.runIndex}/${task.batchIndex}`,
+        `${task.inspectionId}/${task.runIndex}/${task.step}`,
       );
       try {
         await getFunctions()
-          .taskQueue(`locations/${getRegion()}/functions/analyzeBatch`)
+          .taskQueue(`locations/${getRegion()}/functions/runAnalysisTask`)
           .enqueue(task, {
             id,
             dispatchDeadlineSeconds: ANALYSIS_TASK_TIMEOUT_S,

@@ -20,7 +20,7 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 import { waitForDelay } from '../fakes/VirtualClock';
 import { MemoryObjectStore } from './MemoryObjectStore';
 
-const ROUND_TRIP_MS = 60;
+export const ROUND_TRIP_MS = 60;
 
 /** The backend's upload protocol on a virtual clock, which the emulators cannot follow. */
 export class MemoryServer {

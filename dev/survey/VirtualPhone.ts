@@ -3,15 +3,11 @@ import {
   offsetPosition,
   type CaptureMetadata,
   type LatLng,
-  type Profile,
 } from '@kerbline/contract';
-import type { AuthBackend } from '../../src/backend/authBackend';
 import type { MediaStore } from '../../src/backend/mediaStore';
 import type { Device } from '../../src/platform/device/device';
 import type { LocationFix } from '../../src/platform/location/location';
 import type { NetworkState } from '../../src/platform/network/network';
-import { createAlerts } from '../../src/services/alerts/alerts';
-import { createSession } from '../../src/services/auth/session';
 import {
   openCaptureLog,
   type CaptureLog,
@@ -24,7 +20,6 @@ import {
   createSurveyServices,
   type SurveyServices,
 } from '../../src/services/surveyServices';
-import { createSettingsStore } from '../../src/store/settingsStore';
 import { createStorageProblemStore } from '../../src/store/storageProblemStore';
 import {
   createFakePlatform,
@@ -32,17 +27,13 @@ import {
 } from '../fakes/createFakePlatform';
 import { VirtualClock } from '../fakes/VirtualClock';
 import { attachCamera } from './attachCamera';
+import { createSurveyContext } from './createSurveyContext';
 import { MemoryServer } from './MemoryServer';
+import {
+  storeInspection,
+  type StoredInspectionOptions,
+} from './storeInspection';
 
-const PROFILE: Profile = {
-  userId: 'driver',
-  email: 'driver@example.test',
-  displayName: 'Driver',
-  role: 'field',
-  orgId: 'town',
-  organisationName: 'Town',
-  organisationKind: 'municipality',
-};
 const ROAD_HEADING_DEG = 60;
 
 export interface VirtualPhoneOptions {
@@ -108,7 +99,7 @@ export class VirtualPhone {
 
   signIn(): Promise<void> {
     this.server.isSignInExpired = false;
-    return this.context.session.signIn(PROFILE.email, '');
+    return this.context.session.signIn(this.context.profile.email, '');
   }
 
   /** Kills the app and launches it again on the same disk. */
@@ -147,7 +138,20 @@ export class VirtualPhone {
     await this.services.recorder.start('');
     await this.drive(imageCount, 4);
     await this.clock.advanceBy(500);
-    await this.services.recorder.stop();
+    await this.stopRecording();
+  }
+
+  /** Runs until the exposure in flight is saved and the inspection is closed. */
+  stopRecording(): Promise<void> {
+    void this.services.recorder.stop();
+    return this.clock.advanceUntil(() => this.recording === null);
+  }
+
+  storeInspection(options: StoredInspectionOptions): LocalInspection {
+    return storeInspection(this.context, this.services.inspections, {
+      disk: this.platform.disk,
+      ...options,
+    });
   }
 
   /** Connects to Wi-Fi and runs until the newest inspection has `status`. */
@@ -157,34 +161,11 @@ export class VirtualPhone {
   }
 
   private createContext(): SurveyContext {
-    const { platform, server } = this;
-    const { reportProblem } = this.storageProblems.getState();
-    const storage = platform.storage.openStorage('device');
-    const settings = createSettingsStore(
-      storage,
-      platform.device,
-      reportProblem,
-    );
-    const authBackend: AuthBackend = {
-      requestCode: async () => {},
-      signIn: async () => PROFILE,
-      signOut: async () => {},
-      watchUserId: () => () => {},
-      isMembershipCurrent: async () => !server.isSignInExpired,
-    };
+    const context = createSurveyContext(this.platform, this.server);
     return {
-      alerts: createAlerts(platform.feedback, settings),
-      inspectionBackend: server.connectInspectionBackend(platform),
-      mediaStore:
-        this.options.createMediaStore?.(this) ??
-        server.connectMediaStore(platform),
-      platform,
-      profile: PROFILE,
-      reportStorageProblem: reportProblem,
-      session: createSession(authBackend, storage, reportProblem),
-      settings,
-      userDirectory: 'user',
-      userStorage: platform.storage,
+      ...context,
+      mediaStore: this.options.createMediaStore?.(this) ?? context.mediaStore,
+      reportStorageProblem: this.storageProblems.getState().reportProblem,
     };
   }
 

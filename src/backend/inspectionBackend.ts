@@ -51,14 +51,12 @@ export function createInspectionBackend(
 ): InspectionBackend {
   const inspections = collection(firebase.firestore, 'inspections');
 
-  /** Unlike `setDoc`, a transaction rejects while offline. The upload queue does the retrying. */
+  /** Unlike `setDoc`, a transaction rejects while offline. */
   async function commitTransaction<Result>(
     update: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     try {
-      return await runTransaction(firebase.firestore, update, {
-        maxAttempts: 1,
-      });
+      return await runTransaction(firebase.firestore, update);
     } catch (error) {
       throw toBackendError(error);
     }

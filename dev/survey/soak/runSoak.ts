@@ -108,8 +108,7 @@ export async function runSoak(
   prepareLaunch();
   await phone.services.recorder.start('');
   await runPhase(recordingPhase);
-  void phone.services.recorder.stop();
-  await phone.clock.advanceUntil(() => phone.recording === null);
+  await phone.stopRecording();
 
   phone.setConnection('wifi');
   await runPhase(uploadPhase);

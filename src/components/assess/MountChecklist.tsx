@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useLayout } from '../../hooks/useLayout';
 import { useMountAngle } from '../../hooks/useMountAngle';
 import { useAppServices } from '../../hooks/useServices';
-import { Badge, Icon, Row, RowGroup, type IconName } from '../common';
+import { Badge, Card, Icon, Row, RowGroup, type IconName } from '../common';
 import { useStorageRange } from './useStorageRange';
 
 interface ItemProps {
@@ -41,9 +42,15 @@ function SensorItem({
 }
 
 /** An item that the driver confirms. */
-function ManualItem(item: ItemProps): ReactElement {
+function ManualItem({
+  isConfirmed,
+  onChange,
+  ...item
+}: ItemProps & {
+  isConfirmed: boolean;
+  onChange(isConfirmed: boolean): void;
+}): ReactElement {
   const { t } = useTranslation('assess');
-  const [isConfirmed, setIsConfirmed] = useState(false);
   return (
     <Row
       {...item}
@@ -56,7 +63,7 @@ function ManualItem(item: ItemProps): ReactElement {
           <Badge tone="info" label={t('checklist.confirm')} />
         )
       }
-      onPress={() => setIsConfirmed(!isConfirmed)}
+      onPress={() => onChange(!isConfirmed)}
     />
   );
 }
@@ -64,12 +71,19 @@ function ManualItem(item: ItemProps): ReactElement {
 function HorizonItem(): ReactElement {
   const { t } = useTranslation('assess');
   const angle = useMountAngle();
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const item: ItemProps = {
     icon: 'ruler-horizontal',
     label: t('checklist.horizon'),
   };
   if (!angle) {
-    return <ManualItem {...item} />;
+    return (
+      <ManualItem
+        {...item}
+        isConfirmed={isConfirmed}
+        onChange={setIsConfirmed}
+      />
+    );
   }
   const problemByStatus = {
     level: null,
@@ -82,11 +96,33 @@ function HorizonItem(): ReactElement {
 /** Advice only: no item prevents a start. */
 export function MountChecklist(): ReactElement {
   const { t } = useTranslation('assess');
+  const { isLandscape } = useLayout();
   const range = useStorageRange();
+  const [isLensClean, setIsLensClean] = useState(false);
   const isPluggedIn = useStore(
     useAppServices().platform.power.battery,
     battery => battery.isPluggedIn,
   );
+  const items = (
+    <>
+      <HorizonItem />
+      <ManualItem
+        icon="camera"
+        label={t('checklist.lens')}
+        isConfirmed={isLensClean}
+        onChange={setIsLensClean}
+      />
+      <SensorItem
+        icon="plug"
+        label={t('checklist.charger')}
+        problem={isPluggedIn ? null : t('checklist.plugIn')}
+      />
+    </>
+  );
+  // Landscape has no height for the title line; there the preview shows the range.
+  if (isLandscape) {
+    return <Card style={styles.untitled}>{items}</Card>;
+  }
   return (
     <RowGroup
       title={t('checklist.title')}
@@ -94,13 +130,11 @@ export function MountChecklist(): ReactElement {
         range ? t('checklist.range', { distance: range.distance }) : undefined
       }
     >
-      <HorizonItem />
-      <ManualItem icon="camera" label={t('checklist.lens')} />
-      <SensorItem
-        icon="plug"
-        label={t('checklist.charger')}
-        problem={isPluggedIn ? null : t('checklist.plugIn')}
-      />
+      {items}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  untitled: { padding: 6, gap: 5 },
+});

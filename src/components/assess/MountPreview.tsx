@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
+import { useLayout } from '../../hooks/useLayout';
 import { useMountAngle } from '../../hooks/useMountAngle';
 import { usePlatformViews, useUserServices } from '../../hooks/useServices';
 import type { LocationFix } from '../../platform/location/location';
@@ -9,6 +10,7 @@ import { darkColors, radii, spacing, ThemeContext, themes } from '../../theme';
 import { Button, Icon, Typography, type ButtonProps } from '../common';
 import { GpsPill } from './GpsPill';
 import { OverlayPill } from './OverlayPill';
+import { useStorageRange } from './useStorageRange';
 
 interface MountPreviewProps {
   isActive: boolean;
@@ -65,6 +67,8 @@ function PreviewContent({
   const { CameraView } = usePlatformViews();
   const { readiness } = useUserServices();
   const { cameraPermission, locationPermission } = useStore(readiness.store);
+  const { isLandscape } = useLayout();
+  const range = useStorageRange();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (cameraPermission === null) {
@@ -102,6 +106,13 @@ function PreviewContent({
         style={StyleSheet.absoluteFill}
       />
       {isActive && <HorizonLine />}
+      {isLandscape && range && (
+        <View style={styles.range}>
+          <OverlayPill
+            label={t('checklist.range', { distance: range.distance })}
+          />
+        </View>
+      )}
       <View style={styles.pills}>
         <GpsPill fix={fix} />
         {roadName !== null && <OverlayPill label={roadName} />}
@@ -137,13 +148,14 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 3px ${darkColors.scrim}`,
   },
   tiltedHorizon: { backgroundColor: darkColors.warning },
+  range: { position: 'absolute', top: 10, left: 10 },
   pills: {
     position: 'absolute',
     left: 10,
     right: 10,
     bottom: 10,
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    flexWrap: 'wrap-reverse',
     gap: 6,
   },
   message: {

@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useUserServices } from '../../hooks/useServices';
-import { Dialog, showToast } from '../common';
+import { Dialog } from '../common';
 
 const ICONS = {
   empty: 'image',
@@ -13,20 +13,13 @@ const ICONS = {
   imageLimit: 'images',
 } as const;
 
-/** Tells how a recording ended. An automatic stop stays on screen until the driver has read it. */
+/** Explains every end of a recording but an ordinary Stop, and stays until the driver has read it. */
 export function RecordingOutcomeDialog(): ReactElement | null {
   const { t } = useTranslation(['assess', 'common']);
   const { recorder } = useUserServices();
   const topic = useStore(recorder.store, ({ lastOutcome }) =>
     lastOutcome?.result === 'queued' ? lastOutcome.reason : lastOutcome?.result,
   );
-
-  useEffect(() => {
-    if (topic === 'user') {
-      showToast('success', t('saved'));
-      recorder.dismissOutcome();
-    }
-  }, [recorder, t, topic]);
 
   if (topic === undefined || topic === 'user') {
     return null;

@@ -11,6 +11,7 @@ import { useRoadName } from '../../hooks/useRoadName';
 import { usePlatformViews, useUserServices } from '../../hooks/useServices';
 import type { RecordingSnapshot } from '../../services/recording/recordingState';
 import { darkColors, spacing, ThemeContext, themes } from '../../theme';
+import { Icon } from '../common';
 import { BlockerCard } from './BlockerCard';
 import { MiniMap } from './MiniMap';
 import { OverlayPill } from './OverlayPill';
@@ -68,9 +69,15 @@ export function RecordingViewfinder({
             style={StyleSheet.absoluteFill}
           />
         )}
+        {!recording.isCameraActive && (
+          <View
+            style={[StyleSheet.absoluteFill, styles.frame, styles.cameraOff]}
+          >
+            <Icon name="video-slash" size={56} color="outlineStrong" />
+          </View>
+        )}
         <ScrollView
           alwaysBounceVertical={false}
-          style={!recording.isCameraActive && styles.frame}
           contentContainerStyle={styles.overlay}
         >
           {blocker ? (
@@ -90,6 +97,7 @@ export function RecordingViewfinder({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: darkColors.outline },
+  cameraOff: { alignItems: 'center', justifyContent: 'center' },
   overlay: { flexGrow: 1, gap: 6, padding: spacing.md },
   fill: { flex: 1 },
   location: {

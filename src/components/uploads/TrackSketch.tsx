@@ -11,6 +11,8 @@ const GRID_FRACTIONS = [0.2, 0.4, 0.6, 0.8];
 
 interface TrackSketchProps extends SketchFrame {
   lines: readonly SketchLine[];
+  /** A backdrop for a sketch without roads. */
+  hasGrid?: boolean;
   /** SVG elements drawn over the lines. */
   children?: ReactNode;
 }
@@ -18,6 +20,7 @@ interface TrackSketchProps extends SketchFrame {
 /** Lines on a square, north up. Much cheaper than a map instance. */
 export function TrackSketch({
   lines,
+  hasGrid = false,
   children,
   ...frame
 }: TrackSketchProps): ReactElement {
@@ -28,7 +31,9 @@ export function TrackSketch({
   ).join('');
   return (
     <Svg width={size} height={size}>
-      <Path d={gridData} stroke={colors.outline} strokeWidth={0.75} />
+      {hasGrid && (
+        <Path d={gridData} stroke={colors.outline} strokeWidth={0.75} />
+      )}
       {buildTrackPaths(lines, frame).map(({ color, width, data }) => (
         <Path
           key={`${color} ${width}`}

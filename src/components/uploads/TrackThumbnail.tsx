@@ -35,7 +35,13 @@ export function TrackThumbnail({
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {bounds ? (
-        <TrackSketch lines={lines} bounds={bounds} size={size} padding={9} />
+        <TrackSketch
+          hasGrid
+          lines={lines}
+          bounds={bounds}
+          size={size}
+          padding={9}
+        />
       ) : (
         <Icon name="route" size={22} color="onSurfaceVariant" />
       )}

@@ -4,7 +4,8 @@ export const assess: typeof english = {
   start: 'Start',
   startFailed:
     'Die Befahrung ließ sich nicht speichern. Geben Sie Speicher frei und versuchen Sie es erneut.',
-  nameLabel: 'Name (optional)',
+  nameLabel: 'Name der Befahrung (optional)',
+  shortNameLabel: 'Name (optional)',
   preview: {
     permissionTitle: 'Kamera und Standort',
     permissionMessage: 'Kerbline fragt beim Start nach beidem.',
@@ -15,7 +16,7 @@ export const assess: typeof english = {
   gps: {
     accuracy: '±{{distance}}',
     accuracyLabel: 'GPS-Genauigkeit {{distance}}',
-    weak: 'GPS schwach ±{{distance}}',
+    weak: 'Schwach ±{{distance}}',
     searching: 'Suche GPS',
   },
   checklist: {
@@ -82,7 +83,7 @@ export const assess: typeof english = {
     },
     paused: {
       title: 'Pausiert',
-      message: 'Die Kamera ist aus. Tippen Sie auf Weiter.',
+      message: 'Die Kamera ist aus.',
     },
     interrupted: {
       title: 'Pausiert',
@@ -90,7 +91,7 @@ export const assess: typeof english = {
     },
     waitingForGps: {
       title: 'Warte auf GPS',
-      message: 'Es geht weiter, sobald das Signal zurück ist.',
+      message: 'Es geht von selbst weiter.',
     },
     tooFast: {
       title: 'Zu schnell',
@@ -123,7 +124,6 @@ export const assess: typeof english = {
     stop: 'Beenden und speichern',
     cancel: 'Weiter aufnehmen',
   },
-  saved: 'Befahrung gespeichert',
   outcomes: {
     empty: {
       title: 'Nichts aufgenommen',

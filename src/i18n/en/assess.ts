@@ -3,6 +3,7 @@ export const assess = {
   startFailed:
     'The inspection could not be saved on this phone. Free up space and try again.',
   nameLabel: 'Inspection name (optional)',
+  shortNameLabel: 'Name (optional)',
   preview: {
     permissionTitle: 'Camera and location',
     permissionMessage: 'Kerbline asks for both when you tap Start.',
@@ -75,11 +76,11 @@ export const assess = {
   states: {
     starting: {
       title: 'Starting',
-      message: 'Camera and GPS are getting ready.',
+      message: 'Preparing camera and GPS.',
     },
     paused: {
       title: 'Paused',
-      message: 'The camera is off. Tap Resume to go on.',
+      message: 'The camera is off.',
     },
     interrupted: {
       title: 'Paused',
@@ -87,7 +88,7 @@ export const assess = {
     },
     waitingForGps: {
       title: 'Waiting for GPS',
-      message: 'Recording goes on when the signal is back.',
+      message: 'Recording resumes by itself.',
     },
     tooFast: {
       title: 'Too fast',
@@ -95,7 +96,7 @@ export const assess = {
     },
     cameraStopped: {
       title: 'Camera stopped',
-      message: 'Restarting it. Your images so far are safe.',
+      message: 'Restarting. Your images are safe.',
     },
     stopping: { title: 'Saving', message: 'The last image is being saved.' },
   },
@@ -117,7 +118,6 @@ export const assess = {
     stop: 'Stop and save',
     cancel: 'Keep recording',
   },
-  saved: 'Inspection saved',
   outcomes: {
     empty: {
       title: 'Nothing was recorded',

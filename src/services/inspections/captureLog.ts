@@ -12,6 +12,11 @@ import {
   type CaptureRecord,
 } from './captureRecord';
 
+export type CaptureLogContext = Pick<
+  SurveyContext,
+  'platform' | 'reportStorageProblem' | 'userDirectory' | 'userStorage'
+>;
+
 /** The images of one inspection and their records: one key per capture, in a storage of its own. */
 export interface CaptureLog {
   getImagePath(seq: number): string;
@@ -50,7 +55,12 @@ function toCaptureMetadata(record: CaptureRecord): CaptureMetadata {
 }
 
 export function openCaptureLog(
-  { platform, reportStorageProblem, userDirectory, userStorage }: SurveyContext,
+  {
+    platform,
+    reportStorageProblem,
+    userDirectory,
+    userStorage,
+  }: CaptureLogContext,
   inspectionId: string,
 ): CaptureLog {
   const storageId = `captures.${inspectionId}`;

@@ -1,4 +1,10 @@
-import { inspectionSchema, type Inspection } from '@kerbline/contract';
+import {
+  inspectionSchema,
+  MAX_INSPECTION_NAME_LENGTH,
+  type Inspection,
+  type Profile,
+} from '@kerbline/contract';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 const MAX_IGNORED_SKIPPED_COUNT = 5;
@@ -17,6 +23,30 @@ export const localInspectionSchema = inspectionSchema.extend({
   uploadFailure: z.enum(UPLOAD_FAILURES).nullable(),
 });
 export type LocalInspection = z.infer<typeof localInspectionSchema>;
+
+export function buildInspection(
+  profile: Profile,
+  name: string,
+  nowMs: number,
+): LocalInspection {
+  return {
+    id: createUuid(),
+    orgId: profile.orgId,
+    userId: profile.userId,
+    name: name.trim().slice(0, MAX_INSPECTION_NAME_LENGTH) || null,
+    startedAt: Math.round(nowMs),
+    endedAt: null,
+    distanceM: 0,
+    imageCount: 0,
+    uploadedCount: 0,
+    skippedCount: 0,
+    status: 'recording',
+    errorMsg: null,
+    trackPolylines: [],
+    localByteCount: 0,
+    uploadFailure: null,
+  };
+}
 
 /** Whether the server has confirmed every capture. */
 export function isUploadConfirmed({ uploadedAt }: Inspection): boolean {

@@ -66,11 +66,14 @@ export function createCameraSupervisor(
   }
 
   function requestImage(
-    { takePhoto, takeSnapshot }: Camera,
+    camera: Camera,
     mode: ExposureMode,
   ): Promise<{ path: string | null; isTimedOut: boolean }> {
-    const takeImage = (mode === 'snapshot' && takeSnapshot) || takePhoto;
-    const request = takeImage().catch(() => null);
+    const image =
+      mode === 'snapshot' && camera.takeSnapshot
+        ? camera.takeSnapshot()
+        : camera.takePhoto();
+    const request = image.catch(() => null);
     return new Promise(resolve => {
       const cancelTimeout = clock.setTimeout(() => {
         void request.then(discardImage);

@@ -1,14 +1,12 @@
-import {
-  MAX_INSPECTION_NAME_LENGTH,
-  type CaptureRef,
-  type LatLng,
-} from '@kerbline/contract';
-import { v4 as createUuid } from 'uuid';
+import { type CaptureRef, type LatLng } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Camera } from '../../platform/camera/camera';
 import type { ReadonlyStore, Unsubscribe } from '../../types/store';
 import type { Inspections } from '../inspections/inspections';
-import type { LocalInspection } from '../inspections/localInspection';
+import {
+  buildInspection,
+  type LocalInspection,
+} from '../inspections/localInspection';
 import type { SurveyContext } from '../surveyContext';
 import { startActiveRecording, type ActiveRecording } from './activeRecording';
 import type { Readiness } from './readiness';
@@ -54,29 +52,6 @@ export interface Recorder {
   dispose(): void;
 }
 
-function buildInspection(
-  { platform, profile }: SurveyContext,
-  name: string,
-): LocalInspection {
-  return {
-    id: createUuid(),
-    orgId: profile.orgId,
-    userId: profile.userId,
-    name: name.trim().slice(0, MAX_INSPECTION_NAME_LENGTH) || null,
-    startedAt: Math.round(platform.clock.now()),
-    endedAt: null,
-    distanceM: 0,
-    imageCount: 0,
-    uploadedCount: 0,
-    skippedCount: 0,
-    status: 'recording',
-    errorMsg: null,
-    trackPolylines: [],
-    localByteCount: 0,
-    uploadFailure: null,
-  };
-}
-
 export function createRecorder(
   context: SurveyContext,
   inspections: Inspections,
@@ -88,6 +63,7 @@ export function createRecorder(
     lastOutcome: null,
   }));
   let active: ActiveRecording | null = null;
+  let isDisposed = false;
   let stopMonitoring: Unsubscribe | null = null;
   let lastCommand: Promise<unknown> = recoverRecordings(context, inspections);
 
@@ -119,10 +95,14 @@ export function createRecorder(
   }
 
   async function beginRecording(inspectionId: string): Promise<void> {
+    const saved = await loadRecording(inspectionId);
+    if (isDisposed) {
+      return;
+    }
     active = startActiveRecording({
       context,
       inspectionId,
-      saved: await loadRecording(inspectionId),
+      saved,
       onChange: recording => store.setState({ recording, lastOutcome: null }),
       requestStop: stopRecording,
     });
@@ -184,7 +164,11 @@ export function createRecorder(
     start: name =>
       enqueueCommand(async () => {
         if (await confirmReadiness()) {
-          const inspection = buildInspection(context, name);
+          const inspection = buildInspection(
+            context.profile,
+            name,
+            clock.now(),
+          );
           inspections.saveInspection(inspection);
           await beginRecording(inspection.id);
         }
@@ -212,6 +196,7 @@ export function createRecorder(
     getLatestCaptureRef: () => active?.getLatestCaptureRef() ?? null,
     dismissOutcome: () => store.setState({ lastOutcome: null }),
     dispose() {
+      isDisposed = true;
       void releaseRecording()?.stop();
     },
   };

@@ -20,6 +20,8 @@ import {
   type UploadProgressState,
 } from './uploadProgress';
 
+const MAX_ERROR_MESSAGE_LENGTH = 500;
+
 /** Sends the queued inspections, oldest first, whenever the gate is open. */
 export interface UploadQueue {
   store: ReadonlyStore<UploadProgressState>;
@@ -76,11 +78,17 @@ export function createUploadQueue(
   }
 
   function markFailed(inspectionId: string, cause: unknown): void {
-    const isRefused = toBackendError(cause).kind === 'refused';
+    const { kind, message } = toBackendError(cause);
     inspections.updateInspection(inspectionId, {
       status: 'failed',
-      uploadFailure: isRefused ? 'refused' : 'exhausted',
+      errorMsg: message.slice(0, MAX_ERROR_MESSAGE_LENGTH),
+      uploadedCount: progress.store.getState().uploadedCountById[inspectionId],
+      uploadFailure: kind === 'refused' ? 'refused' : 'exhausted',
     });
+    // Tells the web system if the server can be reached; Retry writes the document in any case.
+    context.inspectionBackend
+      .saveInspection(inspections.getInspection(inspectionId))
+      .catch(() => {});
   }
 
   async function sendInspection(inspectionId: string): Promise<void> {
@@ -169,6 +177,7 @@ export function createUploadQueue(
       getUploadState(inspection).failureCountByName.clear();
       inspections.updateInspection(inspectionId, {
         status: 'queued',
+        errorMsg: null,
         uploadFailure: null,
       });
     },

@@ -22,7 +22,7 @@ import { spacing } from '../../../theme';
 export function AssessScreen(): ReactElement {
   const { t } = useTranslation('assess');
   const navigation = useNavigation();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isNarrow } = useLayout();
   const { readiness } = useUserServices();
   const { blocker, freeBytes, locationPermission } = useStore(readiness.store);
   const { isForeground } = useStore(useAppServices().platform.lifecycle);
@@ -97,7 +97,7 @@ export function AssessScreen(): ReactElement {
                 isLabelHidden
                 icon="pen"
                 label={t('nameLabel')}
-                placeholder={t('nameLabel')}
+                placeholder={isNarrow ? t('shortNameLabel') : t('nameLabel')}
                 maxLength={MAX_INSPECTION_NAME_LENGTH}
                 returnKeyType="done"
                 value={name}

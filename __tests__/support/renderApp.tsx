@@ -1,5 +1,9 @@
 import type { Profile } from '@kerbline/contract';
-import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import {
+  cleanupAsync,
+  configure,
+  renderAsync,
+} from '@testing-library/react-native';
 import { readBackendAddresses } from '../../dev/backend/backendEnvironment';
 import { createFakeViews } from '../../dev/fakes/views/createFakeViews';
 import { SEED_ORGANISATIONS } from '../../dev/seed/organisations';
@@ -18,6 +22,9 @@ interface PhoneOptions extends Partial<SimulatedPhoneOptions> {
 }
 
 const disposers: (() => Promise<void>)[] = [];
+
+// A query may wait for the cold start of a function on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {
   // Server replies and the clock update the app at any `await`, so no `act` scope can contain them.

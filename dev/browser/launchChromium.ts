@@ -31,7 +31,9 @@ export function findChromium(): string {
 }
 
 /** A headless, phone-sized browser with a temporary profile that can reach loopback only. */
-export async function launchChromium(): Promise<BrowserContext> {
+export async function launchChromium(
+  deviceScaleFactor = 2,
+): Promise<BrowserContext> {
   const { width, height } = DISPLAYS.portrait;
   const browser = await chromium.launchPersistentContext('', {
     executablePath: findChromium(),
@@ -46,7 +48,7 @@ export async function launchChromium(): Promise<BrowserContext> {
       '--enable-unsafe-swiftshader',
     ],
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     locale: 'en-GB',
     reducedMotion: 'reduce',
     handleSIGINT: false,

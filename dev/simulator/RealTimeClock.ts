@@ -12,32 +12,45 @@ export class RealTimeClock extends VirtualClock {
 
   private isStopped = false;
   private latestAdvance: Promise<unknown> = Promise.resolve();
+  /** The real time up to which the clock has followed. */
+  private followedUntilMs = Date.now();
 
   constructor(startMs = Date.now()) {
     super(startMs);
-    this.scheduleTick(Date.now());
+    this.scheduleTick();
   }
 
-  /** Concurrent calls run one after another. */
+  /** The real time that the skip takes is not added to `durationMs`. */
   override advanceBy(durationMs: number): Promise<void> {
-    const advance = this.latestAdvance.then(() => super.advanceBy(durationMs));
-    this.latestAdvance = Promise.allSettled([advance]);
-    return advance;
+    return this.enqueueAdvance(async () => {
+      await super.advanceBy(durationMs);
+      this.followedUntilMs = Date.now();
+    });
   }
 
   stop(): void {
     this.isStopped = true;
   }
 
-  private scheduleTick(previousTickMs: number): void {
+  private enqueueAdvance(advance: () => Promise<void>): Promise<void> {
+    const result = this.latestAdvance.then(advance);
+    this.latestAdvance = Promise.allSettled([result]);
+    return result;
+  }
+
+  private followRealTime(): Promise<void> {
+    const elapsedMs = Date.now() - this.followedUntilMs;
+    this.followedUntilMs += elapsedMs;
+    return super.advanceBy(this.isPaused ? 0 : elapsedMs);
+  }
+
+  private scheduleTick(): void {
     setTimeout(() => {
-      if (this.isStopped) {
-        return;
+      if (!this.isStopped) {
+        void this.enqueueAdvance(() => this.followRealTime()).finally(() =>
+          this.scheduleTick(),
+        );
       }
-      const tickMs = Date.now();
-      void this.advanceBy(this.isPaused ? 0 : tickMs - previousTickMs).finally(
-        () => this.scheduleTick(tickMs),
-      );
     }, TICK_INTERVAL_MS);
   }
 }

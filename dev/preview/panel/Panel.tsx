@@ -11,6 +11,7 @@ const FAST_FORWARD_DISTANCE_M = 200;
 
 export function Panel({ phone }: PhoneProps): ReactElement {
   async function fastForwardDrive(): Promise<void> {
+    phone.clock.isPaused = true;
     for (
       let drivenM = 0;
       drivenM < FAST_FORWARD_DISTANCE_M;
@@ -22,6 +23,7 @@ export function Panel({ phone }: PhoneProps): ReactElement {
       );
       await phone.viewfinder.loadCurrentFrame();
     }
+    phone.clock.isPaused = false;
     selectOption(phone, 'Speed', getSelectedOption('Speed'));
   }
 

@@ -11,16 +11,14 @@ import { TownMapView } from '../map/TownMapView';
 import type { BrowserPhone } from './BrowserPhone';
 import { createFileUri } from './objectUrls';
 
-const FRAME_INTERVAL_MS = 50;
-
-export function createBrowserViews({
-  platform,
-  viewfinder,
-}: BrowserPhone): PlatformViews {
+export function createBrowserViews(
+  { platform, viewfinder }: BrowserPhone,
+  frameIntervalMs: number,
+): PlatformViews {
   async function streamFrames(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
       await viewfinder.loadCurrentFrame();
-      await waitForDelay(systemClock, FRAME_INTERVAL_MS);
+      await waitForDelay(systemClock, frameIntervalMs);
     }
   }
 

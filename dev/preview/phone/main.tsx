@@ -16,6 +16,9 @@ declare global {
   }
 }
 
+/** Nobody watches a scenario's viewfinder, so it refreshes rarely. */
+const FRAME_INTERVALS_MS = { interactive: 50, scripted: 2000 };
+
 const root = createRoot(document.getElementById('root')!);
 let phone: BrowserPhone | null = null;
 
@@ -39,7 +42,10 @@ window.mountPhone = async mode => {
   ]);
   root.render(
     <>
-      <SimulatedApp phone={phone} views={createBrowserViews(phone)} />
+      <SimulatedApp
+        phone={phone}
+        views={createBrowserViews(phone, FRAME_INTERVALS_MS[mode])}
+      />
       <SystemBars phone={phone} />
     </>,
   );

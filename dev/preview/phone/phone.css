@@ -6,6 +6,10 @@ body,
   overflow: clip;
 }
 
+html {
+  background: black;
+}
+
 #root {
   display: flex;
   position: relative;

@@ -1,8 +1,12 @@
 import { CAPTURE_INTERVAL_M } from '@kerbline/contract';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { StartupError } from '../../backend/startupError';
 import { LOOP_LENGTH_M } from '../../world/frames/projection';
 import { renderFrame } from '../../world/frames/renderFrame';
 import type { PreviewConfig } from '../previewApi';
+
+const JPEG_FILE_PATTERN = /^[^.].*\.jpe?g$/i;
 
 export type FrameLibrary = PreviewConfig['frames'] & {
   readFrame(index: number): Promise<Buffer>;
@@ -14,11 +18,22 @@ export const GENERATED_FRAMES: FrameLibrary = {
   readFrame: renderFrame,
 };
 
-/** Shows one JPEG file per capture interval. */
-export function createFileFrames(imagePaths: string[]): FrameLibrary {
+/** The JPEG files of `directory` in name order, one per capture interval. */
+export async function openImageDirectory(
+  directory: string,
+): Promise<FrameLibrary> {
+  const entries = await readdir(directory).catch((error: Error) => {
+    throw new StartupError(`${directory}: ${error.message}`);
+  });
+  const fileNames = entries
+    .filter(name => JPEG_FILE_PATTERN.test(name))
+    .sort(new Intl.Collator('en', { numeric: true }).compare);
+  if (fileNames.length === 0) {
+    throw new StartupError(`${directory}: the directory holds no JPEG file`);
+  }
   return {
-    count: imagePaths.length,
+    count: fileNames.length,
     spacingM: CAPTURE_INTERVAL_M,
-    readFrame: index => readFile(imagePaths[index]),
+    readFrame: index => readFile(path.join(directory, fileNames[index])),
   };
 }

@@ -232,6 +232,18 @@ describe('segments', () => {
     );
   });
 
+  test('are stored in the chunk of their captures when seq has gaps', () => {
+    const { segmentChunks } = gradeDrive(6, index => ({ seq: 250 + index }));
+    expect(segmentChunks.map(({ segments }) => segments.length)).toEqual([
+      0, 1,
+    ]);
+  });
+
+  test('have a polyline of the start, each capture and the end', () => {
+    const [{ polyline, seqs }] = gradeDrive(11).segments;
+    expect(decodePolyline(polyline)).toHaveLength(seqs.length + 2);
+  });
+
   test('hold every capture exactly once', () => {
     const { segments } = gradeDrive(23, seq => ({
       trackIndex: Math.floor(seq / 11),
@@ -254,6 +266,11 @@ describe('summary', () => {
       meanGrade: 2.3,
       previewCount: 10,
     });
+  });
+
+  test('does not count possible defects', () => {
+    const { summary } = gradeImages([{ isPossible: true }]);
+    expect(summary.defectCountByClass).toEqual({});
   });
 
   test('outlines each band of a short drive', () => {

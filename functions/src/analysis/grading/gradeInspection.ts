@@ -23,7 +23,7 @@ import {
 export interface AnalyzedInspection {
   orgId: string;
   inspectionId: string;
-  /** Every capture of the inspection, in ascending `seq`. */
+  /** Every capture whose position is known, in ascending `seq`. */
   captures: readonly AnalyzedCapture[];
 }
 
@@ -59,8 +59,9 @@ function buildSegmentChunks(
   { orgId, captures }: AnalyzedInspection,
   chunkedSegments: readonly ChunkedSegment[],
 ): SegmentChunk[] {
+  const lastSeq = captures.at(-1)?.seq ?? -1;
   const chunks = Array.from(
-    { length: getChunkCount(captures.length) },
+    { length: getChunkCount(lastSeq + 1) },
     (_, index): SegmentChunk => ({ orgId, index, segments: [] }),
   );
   for (const { chunkIndex, segment } of chunkedSegments) {
@@ -117,7 +118,9 @@ export function gradeInspection(
     summary: {
       metresByGrade: sumMetresByGrade(segments),
       meanGrade: computeMeanGrade(segments),
-      defectCountByClass: countDefectsByClass(defects),
+      defectCountByClass: countDefectsByClass(
+        defects.filter(({ isPossible }) => !isPossible),
+      ),
       previewCount: captures.filter(({ findings }) => findings !== null).length,
       ratingCount: ratings.length,
       bounds: computeBounds(captures),

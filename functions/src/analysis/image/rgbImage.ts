@@ -40,23 +40,6 @@ export function encodeJpeg(image: RgbImage): Promise<Buffer> {
   return createSharp(image).jpeg({ quality: 80 }).toBuffer();
 }
 
-/** float32 [1, 3, height, width] in RGB order, with values from 0 to 255. */
-export function toPlanarTensor({
-  pixels,
-  width,
-  height,
-}: RgbImage): ModelTensor {
-  const pixelCount = width * height;
-  const data = new Float32Array(CHANNEL_COUNT * pixelCount);
-  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-    for (let index = 0; index < pixelCount; index++) {
-      data[channel * pixelCount + index] =
-        pixels[index * CHANNEL_COUNT + channel];
-    }
-  }
-  return { data, dims: [1, CHANNEL_COUNT, height, width] };
-}
-
 /** uint8 [1, height, width, 3] that shares the image's memory, for a model that normalizes its own input. */
 export function toInterleavedTensor({
   pixels,

@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const MODEL_DIRECTORY = path.join(__dirname, '../../functions/models');

@@ -149,7 +149,7 @@ module.exports = {
       ['src/platform/**'],
       [DEV, FIREBASE, USER_INTERFACE, SERVICES],
     ),
-    restrictImports(['src/entry/**'], [DEV]),
+    restrictImports(['src/entry/**', 'src/types/firebaseAuth.d.ts'], [DEV]),
     restrictImports(['packages/**', 'functions/src/**'], [DEV, APP, REACT]),
   ],
 };

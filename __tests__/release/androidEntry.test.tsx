@@ -1,0 +1,3 @@
+import { describeReleaseEntry } from './describeReleaseEntry';
+
+describeReleaseEntry('android');

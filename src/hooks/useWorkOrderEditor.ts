@@ -22,6 +22,7 @@ const placedContentSchema = workOrderContentSchema.refine(
 );
 
 export interface WorkOrderEditor {
+  workOrderId: string;
   draft: DraftForm<WorkOrderContent>;
   /** The form's current values. */
   content: WorkOrderContent;
@@ -88,6 +89,7 @@ export function useWorkOrderEditor({
   );
 
   return {
+    workOrderId: id,
     draft,
     content,
     isNew: !order,

@@ -5,12 +5,13 @@ import {
 import type { TabNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useButtonPress } from '../hooks/useButtonPress';
 import { RecordingOutcomeDialog } from '../components/assess/RecordingOutcomeDialog';
 import { useUserServices } from '../hooks/useServices';
 import { AssessScreen } from '../screens/main/assess/AssessScreen';
 import { UploadsScreen } from '../screens/main/uploads/UploadsScreen';
 import { WorkOrdersScreen } from '../screens/main/workOrders/WorkOrdersScreen';
-import type { MainTabRoutes } from '../types/navigation';
+import type { MainTabRoutes, RootScreenProps } from '../types/navigation';
 import { MainHeader } from './MainHeader';
 import { TabBar } from './TabBar';
 
@@ -36,7 +37,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-export function MainTabs(): ReactElement {
+export function MainTabs({
+  navigation,
+}: RootScreenProps<'Main'>): ReactElement {
+  useButtonPress(true, params => navigation.push('WorkOrderEditor', params));
   const insets = useSafeAreaInsets();
   // The tabs mount anew when a recording ends.
   const { recorder } = useUserServices();

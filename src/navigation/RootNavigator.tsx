@@ -6,6 +6,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { RecordingScreen } from '../screens/main/assess/RecordingScreen';
 import { InspectionScreen } from '../screens/main/results/InspectionScreen';
+import { MarkReviewScreen } from '../screens/main/uploads/MarkReviewScreen';
 import { LocationPickerScreen } from '../screens/main/workOrders/LocationPickerScreen';
 import { MarkDoneScreen } from '../screens/main/workOrders/MarkDoneScreen';
 import { PhotoViewerScreen } from '../screens/main/workOrders/PhotoViewerScreen';
@@ -13,6 +14,7 @@ import { WorkOrderCameraScreen } from '../screens/main/workOrders/WorkOrderCamer
 import { WorkOrderDetailScreen } from '../screens/main/workOrders/WorkOrderDetailScreen';
 import { WorkOrderEditorScreen } from '../screens/main/workOrders/WorkOrderEditorScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { PairButtonScreen } from '../screens/settings/PairButtonScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { RootRoutes } from '../types/navigation';
 import { MainTabs } from './MainTabs';
@@ -44,6 +46,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Inspection" component={InspectionScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="PairButton" component={PairButtonScreen} />
+          <Stack.Screen name="MarkReview" component={MarkReviewScreen} />
           <Stack.Screen
             name="LocationPicker"
             component={LocationPickerScreen}

@@ -1,5 +1,9 @@
 import { createInspectionBackend } from '../backend/inspectionBackend';
 import { createWorkOrderBackend } from '../backend/workOrderBackend';
+import {
+  createHandsFreeServices,
+  type HandsFreeServices,
+} from './handsFreeServices';
 import { createResultsServices, type ResultsServices } from './resultsServices';
 import { createSurveyServices, type SurveyServices } from './surveyServices';
 import type { UserContext } from './userContext';
@@ -9,7 +13,8 @@ import {
 } from './workOrders/workOrderService';
 
 /** The services of the signed-in member. They are disposed at sign-out. */
-export interface UserServices extends SurveyServices, ResultsServices {
+export interface UserServices
+  extends SurveyServices, ResultsServices, HandsFreeServices {
   context: UserContext;
   workOrders: WorkOrderService;
   dispose(): void;
@@ -29,12 +34,19 @@ export function createUserServices(context: UserContext): UserServices {
     createWorkOrderBackend(context.firebase, context.profile),
     survey,
   );
+  const handsFree = createHandsFreeServices(context, {
+    recorder: survey.recorder,
+    roads: results.roads,
+    workOrders,
+  });
   return {
+    ...handsFree,
     ...survey,
     ...results,
     context,
     workOrders,
     dispose() {
+      handsFree.dispose();
       workOrders.dispose();
       results.dispose();
       survey.dispose();

@@ -16,6 +16,8 @@ export type RootRoutes = WorkOrderRoutes & {
   Inspection: { inspectionId: string };
   Settings: undefined;
   Credits: undefined;
+  PairButton: undefined;
+  MarkReview: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> =

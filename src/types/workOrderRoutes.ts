@@ -8,6 +8,8 @@ export interface WorkOrderEditorParams {
   workOrderId?: string;
   /** Initial values of a new order. Without `lat` and `lng`, it takes the GPS position. */
   prefill?: Partial<WorkOrderContent>;
+  /** The Bluetooth button opened the editor: a voice note starts, and the next press saves the order. */
+  isHandsFree?: boolean;
   capturedPhotoKey?: string;
   /** The location picker's result. */
   pickedPosition?: LatLng;

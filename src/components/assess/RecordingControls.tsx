@@ -5,6 +5,7 @@ import { useUserServices } from '../../hooks/useServices';
 import type { RecordingStatus } from '../../services/recording/recordingState';
 import { spacing } from '../../theme';
 import { Button } from '../common';
+import { MarkDamageControls } from '../handsFree/MarkDamageControls';
 
 export const RecordingControls = memo(function RecordingControls({
   status,
@@ -16,6 +17,7 @@ export const RecordingControls = memo(function RecordingControls({
   const isPaused = status === 'paused';
   return (
     <View style={styles.controls}>
+      <MarkDamageControls isPrimary={!isPaused} />
       <View style={styles.line}>
         <Button
           variant={isPaused ? 'primary' : 'secondary'}

@@ -1,1 +1,106 @@
-export const handsFree = {};
+export const handsFree = {
+  settings: {
+    title: 'Hands-free',
+    button: 'Bluetooth button',
+    paired: 'Paired',
+    notPaired: 'Not paired',
+    pairNew: 'Pair new',
+    forget: 'Forget button',
+    forgotten: 'Button forgotten',
+    transcription: 'Speech transcription',
+    microphone: 'Allow the microphone',
+    microphoneHint: 'Needed for voice notes',
+    voiceLanguage: 'Voice language',
+    voiceLanguageHint: 'Online, your phone’s speech service transcribes.',
+    noOfflineTranscription: 'Offline notes stay audio only',
+  },
+  voiceLanguages: {
+    'en-US': 'English (US)',
+    'en-GB': 'English (UK)',
+    'de-DE': 'German',
+    'fr-FR': 'French',
+    'it-IT': 'Italian',
+    'es-ES': 'Spanish',
+    'pl-PL': 'Polish',
+  },
+  pairing: {
+    title: 'Pair a button',
+    instructionsTitle: 'Mark damage with one press',
+    instructionsMessage:
+      'Any Bluetooth button that pairs as a keyboard or remote control works.',
+    steps: 'Steps',
+    switchOn: 'Put the button in pairing mode.',
+    connect: 'Connect it in your phone’s Bluetooth settings.',
+    comeBack: 'Come back here and test it.',
+    enterKeyTitle: 'The button must send Enter',
+    enterKeyMessage:
+      'An iPhone passes no volume or media keys to apps. On a two-key remote, try the “Android” key.',
+    test: 'Test the button',
+    waitingTitle: 'Press the button now',
+    waitingMessage: 'Kerbline learns the key that it sends.',
+    pairedTitle: 'Button paired',
+    pairedMessage:
+      'While you record, a press marks damage. At any other time it opens a new work order.',
+    timeoutTitle: 'No press detected',
+    timeoutMessage:
+      'Check that the button is switched on and connected in the Bluetooth settings.',
+    showSteps: 'Show the steps',
+    done: 'Done',
+  },
+  mark: {
+    action: 'Mark damage',
+    title: 'Marked damage',
+    titleOnRoad: 'Damage on {{roadName}}',
+    saved: 'Damage marked',
+    needsPlacement: 'Marked without GPS. Place it later.',
+    failed: 'Not saved: the storage is full',
+    noVoiceNote: 'No voice note: the microphone is not available.',
+  },
+  note: {
+    record: 'Record a voice note',
+    stop: 'Stop voice note',
+    live: 'Listening',
+    audio: 'Recording voice note',
+    liveHint: 'Describe the damage.',
+    audioHint: 'It is saved with the order.',
+    timeLeft: 'Time left',
+    pending: 'Transcription pending',
+    automatic: 'Automatic transcript',
+    none: 'Voice note attached',
+    details: {
+      pending: '{{duration}} · follows after the upload',
+      automatic: '{{duration}} · listen to check it',
+      none: '{{duration}}',
+    },
+    play: 'Play voice note',
+    stopPlayback: 'Stop playback',
+    playFailed: 'The voice note cannot be played now. Check your connection.',
+    remove: 'Remove voice note',
+  },
+  problems: {
+    microphoneDenied: {
+      title: 'Microphone access is off',
+      message: 'Allow it to dictate. You can still type.',
+    },
+    hasAudio: {
+      title: 'This order already has a recording',
+      message:
+        'Live transcription is not available now. Type, or remove the recording to make a new one.',
+    },
+    failed: {
+      title: 'The voice note failed',
+      message:
+        'Another app may be using the microphone, or the storage is full. Try again, or type.',
+    },
+  },
+  review: {
+    banner_one: '{{count}} damage marked',
+    banner_other: '{{count}} damages marked',
+    bannerMessage: 'Add details while you remember.',
+    open: 'Review',
+    title: 'Marked damage',
+    hint: 'These work orders are already saved. Open one to add details.',
+    empty: 'Nothing left to review',
+    finish: 'Finish review',
+  },
+};

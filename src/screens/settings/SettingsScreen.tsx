@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationBar, Row, RowGroup, Screen } from '../../components/common';
+import { HandsFreeGroup } from '../../components/settings/HandsFreeGroup';
 import { PreferencesGroup } from '../../components/settings/PreferencesGroup';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { StorageRow } from '../../components/settings/StorageRow';
@@ -15,6 +16,7 @@ export function SettingsScreen({
   const { profile, platform } = useUserServices().context;
   return (
     <Screen header={<NavigationBar title={t('title')} />}>
+      <HandsFreeGroup />
       <RowGroup title={t('uploads.title')}>
         <WifiOnlyRow />
         <StorageRow />

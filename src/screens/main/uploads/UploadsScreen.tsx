@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../components/common';
+import { MarkReviewBanner } from '../../../components/handsFree/MarkReviewBanner';
 import { NetworkMap } from '../../../components/results/network/NetworkMap';
 import { InspectionList } from '../../../components/uploads/InspectionList';
 import { spacing } from '../../../theme';
@@ -11,7 +12,7 @@ export function UploadsScreen(): ReactElement {
   const [mode, setMode] = useState<'list' | 'map'>('list');
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<typeof mode>
         label={t('results:network.viewMode')}
         options={[
           { value: 'list', label: t('list'), icon: 'list' },
@@ -19,13 +20,14 @@ export function UploadsScreen(): ReactElement {
         ]}
         value={mode}
         onChange={setMode}
-        style={styles.modeSwitch}
+        style={styles.control}
       />
+      <MarkReviewBanner style={styles.control} />
       {mode === 'list' ? <InspectionList /> : <NetworkMap />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  modeSwitch: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  control: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

@@ -7,6 +7,7 @@ import {
   Screen,
   Typography,
 } from '../../../components/common';
+import { VoiceNoteCard } from '../../../components/handsFree/VoiceNoteCard';
 import { ButtonRow } from '../../../components/workOrders/ButtonRow';
 import { DeleteButton } from '../../../components/workOrders/detail/DeleteButton';
 import {
@@ -143,6 +144,7 @@ export function WorkOrderDetailScreen({
           collapsedLength={COLLAPSED_TEXT_LENGTH}
         />
       )}
+      {order.voiceNote && <VoiceNoteCard voiceNote={order.voiceNote} />}
       <CompletionSection order={order} />
       {order.needsPlacement ? (
         <Banner

@@ -3,6 +3,7 @@ import {
   MAX_PHOTO_COUNT,
   type WorkOrderContent,
 } from '@kerbline/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,10 @@ import {
   Screen,
   showToast,
 } from '../../../components/common';
+import { ActiveNoteCard } from '../../../components/handsFree/ActiveNoteCard';
+import { DictationProblemBanner } from '../../../components/handsFree/DictationProblemBanner';
+import { MicrophoneButton } from '../../../components/handsFree/MicrophoneButton';
+import { VoiceNoteCard } from '../../../components/handsFree/VoiceNoteCard';
 import { ContentFields } from '../../../components/workOrders/editor/ContentFields';
 import { DuplicateNotice } from '../../../components/workOrders/editor/DuplicateNotice';
 import { LeaveConfirmation } from '../../../components/workOrders/editor/LeaveConfirmation';
@@ -21,6 +26,8 @@ import { LocationField } from '../../../components/workOrders/editor/LocationFie
 import { PhotoButton } from '../../../components/workOrders/media/PhotoButton';
 import { PhotoField } from '../../../components/workOrders/media/PhotoField';
 import { useSaveAction } from '../../../components/workOrders/useSaveAction';
+import { useButtonPress } from '../../../hooks/useButtonPress';
+import { useEditorDictation } from '../../../hooks/useEditorDictation';
 import { useRouteResult } from '../../../hooks/useRouteResult';
 import { useUserServices } from '../../../hooks/useServices';
 import { useWorkOrderEditor } from '../../../hooks/useWorkOrderEditor';
@@ -40,6 +47,13 @@ export function WorkOrderEditorScreen({
   const editor = useWorkOrderEditor(params);
   const { draft, content, duplicate } = editor;
   const { control, formState, getValues, handleSubmit, setValue } = draft.form;
+  const isFocused = useIsFocused();
+  const { isHandsFree = false } = params;
+  const dictation = useEditorDictation(
+    editor.workOrderId,
+    draft.form,
+    isHandsFree,
+  );
 
   const addPhoto = (key: string): void =>
     setValue('photoKeys', [...getValues('photoKeys'), key]);
@@ -50,7 +64,10 @@ export function WorkOrderEditorScreen({
     setValue('needsPlacement', false, { shouldValidate: true });
   });
 
-  function saveAndLeave(validContent: WorkOrderContent): void {
+  function saveOrder(
+    validContent: WorkOrderContent,
+    onSaved: () => void,
+  ): void {
     // Validation is asynchronous, so a double tap submits twice.
     if (draft.isDraftClosed()) {
       return;
@@ -65,9 +82,12 @@ export function WorkOrderEditorScreen({
         'success',
         isHidden ? t('editor.savedButFiltered') : t('editor.saved'),
       );
-      navigation.goBack();
+      onSaved();
     });
   }
+
+  const saveAndLeave = (validContent: WorkOrderContent): void =>
+    saveOrder(validContent, navigation.goBack);
 
   /** The form focuses an invalid text field by itself. */
   function revealLocationError(errors: FieldErrors<WorkOrderContent>): void {
@@ -76,10 +96,25 @@ export function WorkOrderEditorScreen({
     }
   }
 
-  const submitForm = handleSubmit(
-    duplicate ? () => setIsConfirmingDuplicate(true) : saveAndLeave,
-    revealLocationError,
-  );
+  async function submitForm(): Promise<void> {
+    await dictation.stopNote();
+    await handleSubmit(
+      duplicate ? () => setIsConfirmingDuplicate(true) : saveAndLeave,
+      revealLocationError,
+    )();
+  }
+
+  // An order that cannot be saved stays open beneath the next one.
+  useButtonPress(isHandsFree && isFocused, async nextParams => {
+    await dictation.stopNote();
+    await handleSubmit(
+      validContent =>
+        saveOrder(validContent, () =>
+          navigation.replace('WorkOrderEditor', nextParams),
+        ),
+      () => navigation.push('WorkOrderEditor', nextParams),
+    )();
+  });
 
   return (
     <Screen
@@ -89,9 +124,26 @@ export function WorkOrderEditorScreen({
           title={editor.isNew ? t('editor.newTitle') : t('editor.editTitle')}
         />
       }
-      footer={<Button label={t('editor.save')} onPress={submitForm} />}
+      footer={
+        <>
+          {dictation.isActive && <ActiveNoteCard />}
+          <Button label={t('editor.save')} onPress={submitForm} />
+        </>
+      }
     >
-      <ContentFields control={control} />
+      <ContentFields
+        control={control}
+        descriptionAccessory={<MicrophoneButton dictation={dictation} />}
+      />
+      {dictation.problem && (
+        <DictationProblemBanner problem={dictation.problem} />
+      )}
+      {content.voiceNote && (
+        <VoiceNoteCard
+          voiceNote={content.voiceNote}
+          onRemove={() => setValue('voiceNote', null)}
+        />
+      )}
       <LocationField
         content={content}
         isGpsUnavailable={editor.isGpsUnavailable}
@@ -132,7 +184,9 @@ export function WorkOrderEditorScreen({
           )
         }
       />
-      <LeaveConfirmation draft={draft} />
+      <LeaveConfirmation
+        draft={{ ...draft, hasChanges: draft.hasChanges || dictation.isActive }}
+      />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { FakeDisk } from './FakeDisk';
 import {
   createPendingPromise,
   FakeProcess,
-  type OperationCounts,
+  createOperationCounts,
 } from './FakeProcess';
 
 /** Gives a URI that the host can display, such as an object URL in a browser. */
@@ -23,11 +23,7 @@ export function computeBytesSha256(bytes: Uint8Array): string {
 }
 
 export class FakeFileSystem implements FileSystem {
-  readonly counts: OperationCounts = {
-    readCount: 0,
-    writeCount: 0,
-    writtenByteCount: 0,
-  };
+  readonly counts = createOperationCounts();
 
   private readonly disk: FakeDisk;
   private readonly process: FakeProcess;

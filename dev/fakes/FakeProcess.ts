@@ -12,6 +12,10 @@ export interface OperationCounts {
   writtenByteCount: number;
 }
 
+export function createOperationCounts(): OperationCounts {
+  return { readCount: 0, writeCount: 0, writtenByteCount: 0 };
+}
+
 /**
  * One run of the app. JavaScript cannot be stopped mid-function, so a killed process is isolated:
  * its writes are discarded, its file operations and transfers never settle, and its timers never fire.

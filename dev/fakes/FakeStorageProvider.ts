@@ -3,17 +3,13 @@ import type {
   StorageProvider,
 } from '../../src/platform/storage/storage';
 import { FakeDisk } from './FakeDisk';
-import { FakeProcess, type OperationCounts } from './FakeProcess';
+import { FakeProcess, createOperationCounts } from './FakeProcess';
 
 const STORAGE_ID_PATTERN = /^[\w.-]+$/;
 
 export class FakeStorageProvider implements StorageProvider {
   /** `writtenByteCount` counts the UTF-16 code units of keys and values. */
-  readonly counts: OperationCounts = {
-    readCount: 0,
-    writeCount: 0,
-    writtenByteCount: 0,
-  };
+  readonly counts = createOperationCounts();
 
   private readonly disk: FakeDisk;
   private readonly process: FakeProcess;

@@ -1,5 +1,5 @@
 import { hasOfflineTranscription } from '@kerbline/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -46,6 +46,7 @@ function MicrophoneRow(): ReactElement | null {
 export function HandsFreeGroup(): ReactElement {
   const { t } = useTranslation('handsFree');
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { settings } = useAppServices();
   const { btButtonId, transcriptionOn, voiceLang } = useStore(settings);
 
@@ -87,8 +88,8 @@ export function HandsFreeGroup(): ReactElement {
         isOn={transcriptionOn}
         onChange={isOn => settings.setState({ transcriptionOn: isOn })}
       />
-      {/* Pairing requests the permission too, so the row checks again for each button. */}
-      {transcriptionOn && <MicrophoneRow key={btButtonId} />}
+      {/* Pairing requests the permission too, so the row checks again on each return to this screen. */}
+      {transcriptionOn && isFocused && <MicrophoneRow />}
       <ChoiceRow
         icon="language"
         label={t('settings.voiceLanguage')}

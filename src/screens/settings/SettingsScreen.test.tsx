@@ -4,11 +4,8 @@ import {
   renderOfflineApp,
 } from '../../../__tests__/support/renderApp';
 import { recordInspection } from '../../../__tests__/support/surveyActions';
+import { pressControl } from '../../../__tests__/support/workOrderActions';
 import { darkColors } from '../../theme';
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSettings() {
   const phone = await renderOfflineApp();
@@ -22,6 +19,7 @@ async function chooseOption(settingLabel, optionLabel) {
 }
 
 test.each([
+  ['Voice language', 'French', { voiceLang: 'fr-FR' }],
   ['Map style', 'Satellite', { mapStyle: 'satellite' }],
   ['Distance units', 'Imperial', { units: 'imperial' }],
   ['Default category', 'Drain', { defaultCategory: 'drain' }],
@@ -84,6 +82,25 @@ test('the language applies at once', async () => {
   await chooseOption('Language', 'Deutsch');
 
   expect(await screen.findByText('Einstellungen')).toBeOnTheScreen();
+});
+
+test('speech transcription off survives a restart', async () => {
+  const phone = await openSettings();
+  await pressControl('switch', 'Speech transcription');
+
+  phone.restartApp();
+
+  expect(phone.services.settings.getState().transcriptionOn).toBe(false);
+});
+
+test('marks a voice language that has no offline transcription', async () => {
+  await openSettings();
+
+  await pressControl('button', /^Voice language/);
+
+  expect(
+    await screen.findByRole('radio', { name: 'German' }),
+  ).toHaveTextContent(/Offline notes stay audio only/);
 });
 
 describe('sounds off', () => {

@@ -16,7 +16,7 @@ export interface BluetoothButton {
   dispose(): void;
 }
 
-function formatButtonId({ keyCode, deviceId }: HardwareKey): string {
+export function formatButtonId({ keyCode, deviceId }: HardwareKey): string {
   return `${keyCode}:${deviceId}`;
 }
 

@@ -1,0 +1,122 @@
+import { SIMULATED_BUTTON_ID } from '../../simulator/simulatedButtonId';
+import type { Scenario } from '../scenario';
+
+type ScenarioContext = Parameters<Scenario['run']>[0];
+
+async function pressPairedButton({
+  control,
+  waitForText,
+}: ScenarioContext): Promise<void> {
+  await waitForText('Start');
+  await control((phone, btButtonId) => {
+    phone.services.settings.setState({ btButtonId });
+    phone.platform.hardwareKeys.pressKey();
+  }, SIMULATED_BUTTON_ID);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'pairing',
+    beforeLaunch: phone => {
+      phone.platform.device.os = 'ios';
+    },
+    async run({ capture, control, tap, waitForText }) {
+      await tap('Settings');
+      await tap('Bluetooth button');
+      await waitForText('Steps');
+      await capture('pairing-steps', ['small']);
+
+      await tap('Test the button');
+      await waitForText('Press the button now');
+      await capture('pairing-waiting');
+      await control(phone => phone.clock.advanceBy(20_000));
+      await waitForText('No press detected');
+      await capture('pairing-timeout');
+
+      await tap('Try again');
+      await waitForText('Press the button now');
+      await control(phone => phone.platform.hardwareKeys.pressKey());
+      await waitForText('Button paired');
+      await capture('pairing-done');
+
+      await tap('Done');
+      await tap('Voice language');
+      await waitForText('Polish');
+      await capture('voice-language');
+    },
+  },
+  {
+    name: 'editor',
+    async run(context) {
+      const { capture, control, scrollTo, tap, waitForText } = context;
+      await pressPairedButton(context);
+      await waitForText('Listening');
+      await control(phone =>
+        phone.platform.speechRecognizer.speakWords(
+          'Deep hole in the bus bay, about half a metre wide',
+        ),
+      );
+      await capture('editor-listening', ['small']);
+      await tap('Stop voice note');
+
+      await control(phone => phone.setConnection('none'));
+      await tap('Record a voice note');
+      await waitForText('Recording voice note');
+      await control(phone => phone.clock.advanceBy(8000));
+      await capture('editor-recording');
+      await tap('Stop voice note');
+      await scrollTo('Transcription pending');
+      await capture('editor-pending');
+
+      await control(phone =>
+        phone.platform.permissions.setStatus('microphone', 'blocked'),
+      );
+      await tap('Record a voice note');
+      await scrollTo('Microphone access is off');
+      await capture('editor-microphone-denied');
+
+      await tap('Save');
+      await tap('Work Orders');
+      await tap(/^Marked damage, /);
+      await waitForText('Transcription pending');
+      await capture('detail-pending');
+    },
+  },
+  {
+    name: 'driving',
+    beforeLaunch: phone => phone.setConnection('cellular'),
+    async run({ capture, control, tap, waitForText }) {
+      await tap('Start');
+      await waitForText('Mark damage');
+      await control(phone => phone.drive(80));
+      await tap('Mark damage');
+      await waitForText('Listening');
+      await control(phone =>
+        phone.platform.speechRecognizer.speakWords(
+          'Guardrail bent on the right',
+        ),
+      );
+      await capture('driving-listening', ['small', 'landscape']);
+      await tap('Stop voice note');
+
+      await control(async phone => {
+        phone.services.settings.setState({ transcriptionOn: false });
+        phone.vehicle.accuracyM = null;
+        phone.clock.isPaused = true;
+        await phone.drive(80);
+        phone.user.damageMarks.markDamage();
+      });
+      await capture('driving-marked-without-gps');
+
+      await control(phone => {
+        phone.clock.isPaused = false;
+      });
+      await tap('Stop');
+      await waitForText('2 damages marked');
+      await capture('review-offer', ['small']);
+      await tap('Review');
+      await waitForText('Finish review');
+      await capture('review');
+    },
+  },
+];

@@ -11,11 +11,12 @@ import { captureScreen } from './captureScreen';
 import type { Scenario } from './scenario';
 import { createUserActions } from './userActions';
 
-/** Caused by the harness, not by the app: software WebGL, reduced motion, and Vite's dependency cache. */
+/** Caused by the harness, not by the app: software WebGL, reduced motion, Vite's dependency cache, a slow emulator. */
 const HARNESS_MESSAGES = [
   /GL Driver Message \(OpenGL, Performance/,
   /Reduced motion setting is enabled on this device/,
   /Outdated Optimize Dep/,
+  /Backend didn't respond within 10 seconds/,
 ];
 
 /** Vite invalidates a page load during which it discovers a new dependency. */

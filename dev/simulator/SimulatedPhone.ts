@@ -24,7 +24,7 @@ import {
   type FakePlatformOptions,
 } from '../fakes/createFakePlatform';
 import { RealTimeClock } from './RealTimeClock';
-import { MS_PER_METRE_AT_1_KMH, Vehicle } from './Vehicle';
+import { KMH_PER_MPS, Vehicle } from './Vehicle';
 
 export interface SimulatedPhoneOptions extends FakePlatformOptions {
   addresses: BackendAddresses;
@@ -142,7 +142,7 @@ export class SimulatedPhone {
   drive(distanceM: number, speedKmh = 30): Promise<void> {
     this.vehicle.speedKmh = speedKmh;
     return this.clock.advanceBy(
-      Math.round((distanceM * MS_PER_METRE_AT_1_KMH) / speedKmh),
+      Math.round((1000 * distanceM * KMH_PER_MPS) / speedKmh),
     );
   }
 

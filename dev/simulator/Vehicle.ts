@@ -5,8 +5,7 @@ import type { FakeLocationProvider } from '../fakes/FakeLocationProvider';
 import { getTownLoop } from '../world/town';
 
 const FIX_INTERVAL_MS = 1000;
-/** Milliseconds per metre at 1 km/h. */
-export const MS_PER_METRE_AT_1_KMH = 3600;
+export const KMH_PER_MPS = 3.6;
 
 /** Carries the phone: drives the town's loop, or replays a recorded trace, and emits GPS fixes. */
 export class Vehicle {
@@ -22,6 +21,7 @@ export class Vehicle {
   private readonly location: FakeLocationProvider;
   private readonly trace: LocationFix[] | null;
   private latestFixMs: number;
+  private latestSpeedMps = 0;
 
   constructor(
     clock: Clock,
@@ -37,8 +37,8 @@ export class Vehicle {
 
   /** The distance driven up to this instant. */
   estimateOdometerM(): number {
-    const elapsedMs = this.trace ? 0 : this.clock.now() - this.latestFixMs;
-    return this.odometerM + (elapsedMs * this.speedKmh) / MS_PER_METRE_AT_1_KMH;
+    const elapsedS = (this.clock.now() - this.latestFixMs) / 1000;
+    return this.odometerM + elapsedS * this.latestSpeedMps;
   }
 
   private scheduleFix(): void {
@@ -53,6 +53,7 @@ export class Vehicle {
         ? this.advanceOnTrace(current, next || null)
         : this.advanceOnLoop();
       this.latestFixMs = this.clock.now();
+      this.latestSpeedMps = Math.max(0, fix.speedMps);
       this.scheduleFix();
       if (this.accuracyM !== null) {
         this.location.emitFix({
@@ -78,7 +79,7 @@ export class Vehicle {
 
   private advanceOnLoop(): Omit<LocationFix, 'accuracyM' | 'timestampMs'> {
     const loop = getTownLoop();
-    const speedMps = (this.speedKmh * 1000) / MS_PER_METRE_AT_1_KMH;
+    const speedMps = this.speedKmh / KMH_PER_MPS;
     this.odometerM += (speedMps * FIX_INTERVAL_MS) / 1000;
     return { ...loop.getPose(this.odometerM % loop.lengthM), speedMps };
   }

@@ -3,7 +3,10 @@ import { constants } from 'node:os';
 type Cleanup = () => unknown;
 export type AddCleanup = (cleanup: Cleanup) => void;
 
-/** Runs the cleanups that `run` adds, in reverse order, when it settles or a signal ends the process. */
+/**
+ * Runs the cleanups that `run` adds, in reverse order, when it settles or a signal ends the process.
+ * Start the script with `node --import tsx`: the `tsx` command kills a busy process on a signal.
+ */
 export async function runWithCleanup(
   run: (addCleanup: AddCleanup) => Promise<void>,
 ): Promise<void> {

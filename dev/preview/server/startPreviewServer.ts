@@ -16,6 +16,7 @@ export async function startPreviewServer({
 }: PreviewServerOptions): Promise<HttpServer> {
   // Vite is an ES module, and the scripts run as CommonJS.
   const { createServer } = await import('vite');
+  const ownListeners = process.listeners('SIGTERM');
   const server = await createServer({
     root: path.resolve(__dirname, '..'),
     plugins: [createApiPlugin(apiOptions)],
@@ -26,6 +27,11 @@ export async function startPreviewServer({
       hmr: hasHotReload,
     },
   });
+  // Vite's SIGTERM listener would exit the process before the backend is cleaned up.
+  process
+    .listeners('SIGTERM')
+    .filter(listener => !ownListeners.includes(listener))
+    .forEach(listener => process.off('SIGTERM', listener));
   await server.listen();
   return {
     url: new URL(String(server.resolvedUrls?.local[0])).origin,

@@ -1,5 +1,4 @@
-import type { Inspection } from '@kerbline/contract';
-import { doc, onSnapshot, writeBatch } from 'firebase/firestore';
+import { doc, writeBatch } from 'firebase/firestore';
 import sharp from 'sharp';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import {
@@ -16,7 +15,11 @@ import {
 import { createAuthBackend } from '../../src/backend/authBackend';
 import { callFunction } from '../../src/backend/callFunction';
 import { putSignedUpload } from '../objectStore/objectStoreRequests';
-import { buildCapture, buildInspection } from './inspectionFixtures';
+import {
+  buildCapture,
+  buildInspection,
+  waitUntilAnalysisEnds,
+} from './inspectionFixtures';
 
 // These tests go through the Functions and Tasks emulators, SMTP and the real models.
 const admin = createAdminClient();
@@ -26,20 +29,6 @@ afterAll(async () => {
   await closeEmulatorClient(client);
   await admin.close();
 });
-
-function waitUntilAnalysisEnds(inspectionId: string) {
-  return new Promise<Inspection>((resolve, reject) => {
-    onSnapshot(
-      doc(client.firestore, 'inspections', inspectionId),
-      snapshot => {
-        if (['analyzed', 'failed'].includes(snapshot.get('status'))) {
-          resolve(snapshot.data() as Inspection);
-        }
-      },
-      reject,
-    );
-  });
-}
 
 test('a mailed code gives a sign-in that passes the rules', async () => {
   const { owner } = await createTestOrganisation(admin.firestore);
@@ -84,7 +73,7 @@ test('an uploaded image ends as a preview, and its raw object is deleted', async
     lostSeqs: [],
   });
 
-  expect(await waitUntilAnalysisEnds(inspection.id)).toMatchObject({
+  expect(await waitUntilAnalysisEnds(admin, inspection)).toMatchObject({
     status: 'analyzed',
     summary: { previewCount: 1 },
   });

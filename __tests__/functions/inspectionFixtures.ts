@@ -9,6 +9,7 @@ import {
   type Profile,
 } from '@kerbline/contract';
 import { randomUUID } from 'node:crypto';
+import pMap from 'p-map';
 import type { AdminClient } from '../../dev/backend/adminClient';
 import { buildRawKey } from '../../functions/src/media/objectKeys';
 import { computeSha256 } from '../../functions/src/storage/checksum';
@@ -96,14 +97,15 @@ export async function storeRawImages(
   inspection: Inspection,
   seqs = [...Array(inspection.imageCount).keys()],
 ) {
-  await Promise.all(
-    seqs.map(seq =>
+  await pMap(
+    seqs,
+    seq =>
       objectStore.putObject(
         buildRawKey(inspection, seq),
         buildRawImage(seq),
         'image/jpeg',
       ),
-    ),
+    { concurrency: 8 },
   );
 }
 
@@ -112,4 +114,20 @@ export async function readInspection(
   { id }: Inspection,
 ) {
   return (await firestore.doc(`inspections/${id}`).get()).data() as Inspection;
+}
+
+export function waitUntilAnalysisEnds(
+  { firestore }: AdminClient,
+  { id }: Inspection,
+) {
+  return new Promise<Inspection>((resolve, reject) => {
+    const stopListening = firestore
+      .doc(`inspections/${id}`)
+      .onSnapshot(snapshot => {
+        if (['analyzed', 'failed'].includes(snapshot.get('status'))) {
+          stopListening();
+          resolve(snapshot.data() as Inspection);
+        }
+      }, reject);
+  });
 }

@@ -14,7 +14,7 @@ const manifestSchema = z.object({
   endpoints: z.record(
     z.string(),
     z.object({
-      region: z.array(z.string()).length(1),
+      region: z.string(),
       availableMemoryMb: z.number(),
       concurrency: z.number(),
       maxInstances: z.number(),

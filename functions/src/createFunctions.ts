@@ -5,6 +5,7 @@ import {
   mediaRequestSchema,
   requestCodeRequestSchema,
   retryAnalysisRequestSchema,
+  transcribeVoiceNoteRequestSchema,
   verifyCodeRequestSchema,
   workOrderMutationSchema,
   type CallableName,
@@ -28,6 +29,7 @@ import { completeUpload } from './media/completeUpload';
 import { createUpload } from './media/createUpload';
 import { getPreviewUrl } from './media/getPreviewUrl';
 import { removeMedia } from './media/removeMedia';
+import { transcribeVoiceNote } from './transcription/transcribeVoiceNote';
 import {
   defineWorkOrderEventTrigger,
   type WorkOrderEventTrigger,
@@ -98,6 +100,18 @@ export function createFunctions(
       requestsPerMinute: 600,
     }),
     recordWorkOrderEvent: defineWorkOrderEventTrigger(dependencies),
+    transcribeVoiceNote: defineMemberCallable(dependencies, {
+      schema: transcribeVoiceNoteRequestSchema,
+      handle: transcribeVoiceNote,
+      // Decoding blocks the instance's only thread.
+      options: {
+        secrets: objectStore.secrets,
+        memory: '1GiB',
+        concurrency: 1,
+        timeoutSeconds: 120,
+      },
+      requestsPerMinute: 60,
+    }),
     retryAnalysis: defineMemberCallable(dependencies, {
       schema: retryAnalysisRequestSchema,
       handle: retryAnalysis,

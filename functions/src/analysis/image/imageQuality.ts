@@ -18,9 +18,9 @@ const COARSE_STEP_PX = 4;
 
 const MIN_ROAD_LUMA = 25;
 const MAX_ROAD_LUMA = 245;
-const MIN_LUMA_RANGE = 16;
+const MIN_LUMA_RANGE = 32;
 const MAX_MASKED_ROAD_FRACTION = 0.8;
-const MIN_SHARPNESS = 0.3;
+const MIN_SHARPNESS = 0.33;
 
 export interface QualityMeasures {
   medianRoadLuma: number;

@@ -3,6 +3,8 @@ import { CHANNEL_COUNT, type RgbImage } from '../image/rgbImage';
 
 /** A mask keeps at most 3 x 3 mean colours at any size, too few to recover a face or a plate. */
 const CELLS_PER_SIDE = 3;
+/** A cell's mean colour is taken from at most 8 x 8 of its pixels. */
+const SAMPLES_PER_SIDE = 8;
 
 function splitIntoCells({ x, y, width, height }: PixelBox): PixelBox[] {
   const cellWidth = Math.ceil(width / CELLS_PER_SIDE);
@@ -21,30 +23,32 @@ function splitIntoCells({ x, y, width, height }: PixelBox): PixelBox[] {
   return cells;
 }
 
-function fillWithMeanColour({ pixels, width }: RgbImage, cell: PixelBox): void {
-  const rowByteCount = cell.width * CHANNEL_COUNT;
-  const rowOffsets = Array.from(
-    { length: cell.height },
-    (_, row) => ((cell.y + row) * width + cell.x) * CHANNEL_COUNT,
-  );
-  let [red, green, blue] = [0, 0, 0];
-  for (const start of rowOffsets) {
-    for (
-      let offset = start;
-      offset < start + rowByteCount;
-      offset += CHANNEL_COUNT
-    ) {
-      red += pixels[offset];
-      green += pixels[offset + 1];
-      blue += pixels[offset + 2];
+function computeMeanColour(
+  { pixels, width }: RgbImage,
+  cell: PixelBox,
+): Buffer {
+  const stepX = Math.ceil(cell.width / SAMPLES_PER_SIDE);
+  const stepY = Math.ceil(cell.height / SAMPLES_PER_SIDE);
+  const sums = [0, 0, 0];
+  let sampleCount = 0;
+  for (let y = cell.y; y < cell.y + cell.height; y += stepY) {
+    for (let x = cell.x; x < cell.x + cell.width; x += stepX) {
+      for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+        sums[channel] += pixels[(y * width + x) * CHANNEL_COUNT + channel];
+      }
+      sampleCount++;
     }
   }
-  const colour = [red, green, blue].map(sum =>
-    Math.round(sum / (cell.width * cell.height)),
+  return Buffer.from(sums.map(sum => Math.round(sum / sampleCount)));
+}
+
+function fillWithMeanColour(image: RgbImage, cell: PixelBox): void {
+  const row = Buffer.alloc(
+    cell.width * CHANNEL_COUNT,
+    computeMeanColour(image, cell),
   );
-  const filledRow = Buffer.alloc(rowByteCount, Buffer.from(colour));
-  for (const start of rowOffsets) {
-    pixels.set(filledRow, start);
+  for (let y = cell.y; y < cell.y + cell.height; y++) {
+    image.pixels.set(row, (y * image.width + cell.x) * CHANNEL_COUNT);
   }
 }
 

@@ -71,13 +71,16 @@ function createHorizonView(
 async function createPlateView(
   frame: RgbImage,
   horizon: number,
-  widthPx: number,
+  isDim: boolean,
 ): Promise<ModelView> {
   const top = Math.min(
     Math.max(0, horizon - PLATE_BAND.above),
     PLATE_BAND.maxTop,
   );
-  const scale = computeScale(frame, widthPx);
+  const scale = computeScale(
+    frame,
+    isDim ? DIM_PLATE_VIEW_WIDTH_PX : PLATE_VIEW_WIDTH_PX,
+  );
   const view = await createModelView(
     frame,
     getBand(frame, top),
@@ -110,15 +113,9 @@ export async function loadMaskDetector(
       equalizeView(await createHorizonView(frame, horizon)),
     );
 
-    const plateViews = [
-      equalizeView(await createPlateView(frame, horizon, PLATE_VIEW_WIDTH_PX)),
-    ];
-    if (isDim) {
-      plateViews.push(
-        await createPlateView(frame, horizon, DIM_PLATE_VIEW_WIDTH_PX),
-      );
-    }
-    const textCores = (await Promise.all(plateViews.map(detectText))).flat();
+    const textCores = await detectText(
+      await createPlateView(frame, horizon, isDim),
+    );
 
     const scene = { width: frame.width, height: frame.height, horizon, isDim };
     return [

@@ -11,7 +11,7 @@ import { getBand } from './modelView';
 import type { RoadUser } from './roadUserDetector';
 
 /** A needless small mask beside the road hides nothing of value, so little evidence suffices. */
-export const MIN_CONFIDENCE = { person: 0.08, vehicle: 0.12 };
+export const MIN_CONFIDENCE = { person: 0.07, vehicle: 0.13 };
 /** The required confidence rises to these values with the cost of a false positive. */
 const LARGE_BOX = { areaFraction: 0.05, confidence: 0.25 };
 const BOX_ON_ROAD = { areaFraction: 0.03, confidence: 0.4 };
@@ -22,15 +22,19 @@ const MAX_IOU = 0.5;
 
 // Fractions of the frame's height.
 const DEFAULT_HORIZON = 0.45;
+/** Reflections on the bonnet must not pass for the horizon. */
+const MAX_HORIZON = 0.65;
 const HORIZON_TOLERANCE = 0.08;
-const HORIZON_TO_RATED_ROAD = 0.12;
+const HORIZON_TO_RATED_ROAD = 0.1;
 const MAX_DISTANT_BOX_HEIGHT = 0.25;
 
 // Fractions of the frame's short side.
-const MIN_PADDING = 0.025;
-const BOTTOM_PADDING = 0.01;
+const MIN_PADDING = { around: 0.028, below: 0.01 };
+/** In dim light a box may enclose a vehicle's lamps and not the plate below them. */
+const MIN_DIM_PADDING = { around: 0.04, below: 0.04 };
 const MAX_PLATE_CORE = { width: 0.5, height: 0.1 };
-const MAX_PLATE_PADDING_Y = 0.045;
+/** The minimum covers a distant plate of which only a few characters are found. */
+const PLATE_PADDING_Y = { min: 0.022, max: 0.04 };
 
 /** Fractions of the box's own size. */
 const PADDING = { person: 0.2, vehicle: 0.05 };
@@ -48,6 +52,7 @@ export function estimateHorizon(
 ): number {
   const distantCandidates = candidates
     .filter(({ box }) => box.height < MAX_DISTANT_BOX_HEIGHT * height)
+    .filter(({ box }) => box.y < MAX_HORIZON * height)
     .sort((first, second) => first.box.y - second.box.y);
   let remainingWeight =
     distantCandidates.reduce(
@@ -98,14 +103,12 @@ function computeRequiredConfidence(
 /** Pads least at the bottom, where a box meets the road. */
 function padRoadUser({ kind, box }: RoadUser, scene: Scene): PixelBox {
   const shortSide = Math.min(scene.width, scene.height);
-  const paddingX = Math.max(MIN_PADDING * shortSide, PADDING[kind] * box.width);
-  const paddingTop = Math.max(
-    MIN_PADDING * shortSide,
-    PADDING[kind] * box.height,
-  );
+  const { around, below } = scene.isDim ? MIN_DIM_PADDING : MIN_PADDING;
+  const paddingX = Math.max(around * shortSide, PADDING[kind] * box.width);
+  const paddingTop = Math.max(around * shortSide, PADDING[kind] * box.height);
   return {
     ...padBox(box, paddingX, paddingTop),
-    height: paddingTop + box.height + BOTTOM_PADDING * shortSide,
+    height: paddingTop + box.height + below * shortSide,
   };
 }
 
@@ -142,10 +145,11 @@ export function selectPlateMasks(
         core.height < MAX_PLATE_CORE.height * shortSide,
     )
     .map(core => {
+      const { min, max } = PLATE_PADDING_Y;
       const paddingY = Math.min(
-        1.5 * core.height,
-        MAX_PLATE_PADDING_Y * shortSide,
+        Math.max(1.5 * core.height, min * shortSide),
+        max * shortSide,
       );
-      return padBox(core, 2 * paddingY, paddingY);
+      return padBox(core, 3 * paddingY, paddingY);
     });
 }

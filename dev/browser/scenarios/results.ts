@@ -100,7 +100,7 @@ export const scenarios: Scenario[] = [
 
       await page.unroute(/getPreviewUrl/);
       await page.route(/previews/, route => route.fulfill({ status: 403 }));
-      await tap('Next image');
+      await tap('Previous image');
       await waitForText('Try again');
       await capture('preview-failed', ['small']);
 

@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCapturePositions } from '../../hooks/useResults';
 import type {
   MapCircle,
@@ -141,6 +141,15 @@ export function InspectionMap({
       centerOn(focusPosition);
     }
   }, [focusPosition]);
+
+  // A rotation changes the area that the panel leaves to the map.
+  const { width: windowWidth } = useWindowDimensions();
+  const refitMap = useEffectEvent(() =>
+    focusPosition
+      ? centerOn(focusPosition)
+      : mapRef.current?.moveTo({ bounds }),
+  );
+  useEffect(() => refitMap(), [windowWidth]);
 
   return (
     <View style={styles.map}>

@@ -13,18 +13,22 @@ import {
   type ImageSelection,
 } from '../../services/results/imageSelection';
 import { spacing } from '../../theme';
+import { LEGEND_HEIGHT } from './GradeLegend';
 import { InspectionMap } from './InspectionMap';
 import { MapPanel } from './MapPanel';
 import { InspectionSummary } from './summary/InspectionSummary';
 import { DamageViewer } from './viewer/DamageViewer';
 import { useViewedImage } from './viewer/useViewedImage';
 
+/** A covered screen can measure 0, and the sheet rejects a height that is not positive. */
+const MIN_HEIGHT = 200;
 const SIDE_PANEL_WIDTH = 380;
 /** Shows the grade, the figures and the worst segment. */
 const SUMMARY_HEIGHT = 290;
 /** Shows the image, the first damage and the main action. */
 const VIEWER_HEIGHT = 470;
-const MIN_MAP_HEIGHT = 56;
+/** On a small phone, the summary leaves the rest of the height to the map. */
+const MAX_SUMMARY_FRACTION = 0.55;
 
 /** The map with a panel that holds the summary or, once an image is selected, the damage viewer. */
 export function InspectionView({
@@ -48,19 +52,24 @@ export function InspectionView({
     [overviewLines],
   );
 
-  const maxPanelHeight = isLandscape ? height : height - MIN_MAP_HEIGHT;
-  const contentHeight =
-    (image ? VIEWER_HEIGHT : SUMMARY_HEIGHT) * Math.sqrt(window.fontScale) +
-    insets.bottom;
-  const panelHeight = isLandscape
-    ? height
-    : Math.min(contentHeight, maxPanelHeight);
+  const maxPanelHeight = isLandscape ? height : height - LEGEND_HEIGHT;
+  // Only the text in a panel grows with the font scale.
+  const textGrowth = Math.sqrt(window.fontScale);
+  const portraitPanelHeight = image
+    ? Math.min(VIEWER_HEIGHT * textGrowth + insets.bottom, maxPanelHeight)
+    : Math.min(
+        SUMMARY_HEIGHT * textGrowth + insets.bottom,
+        height * MAX_SUMMARY_FRACTION,
+      );
+  const panelHeight = isLandscape ? height : portraitPanelHeight;
   const closeViewer = (): void => setSelection(null);
 
   return (
     <View
       style={styles.view}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event =>
+        setHeight(Math.max(MIN_HEIGHT, event.nativeEvent.layout.height))
+      }
     >
       {bounds && (
         <InspectionMap
@@ -94,7 +103,7 @@ export function InspectionView({
           <MapPanel
             key="summary"
             snapPoints={
-              inspection.summary && panelHeight < maxPanelHeight
+              panelHeight < maxPanelHeight
                 ? [panelHeight, maxPanelHeight]
                 : [panelHeight]
             }

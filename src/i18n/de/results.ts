@@ -74,10 +74,6 @@ export const results: typeof english = {
       'Abschnitte mit dunklen, unscharfen oder fehlenden Bildern werden nicht bewertet.',
   },
   pending: {
-    recording: {
-      title: 'Aufnahme läuft',
-      message: 'Die Strecke erscheint hier nach dem Stopp.',
-    },
     sending: {
       title: 'Noch nicht bewertet',
       message:
@@ -105,7 +101,6 @@ export const results: typeof english = {
     next: 'Nächstes Bild',
     enlarge: 'Bild vergrößern',
     image: 'Straßenbild mit verdeckten Gesichtern und Kennzeichen',
-    zoomHint: 'Zum Zoomen aufziehen oder doppelt tippen',
     showBoxes: 'Schadensrahmen einblenden',
     hideBoxes: 'Schadensrahmen ausblenden',
     possible: '{{name}} (möglich)',

@@ -56,7 +56,7 @@ export const results = {
     distance: 'Distance',
     images: 'Images',
     coverage: 'Coverage',
-    damage: 'Damage',
+    damage: 'Defects',
     worstSegments: 'Worst segments',
     tapHint: 'Or tap the track anywhere',
     noWorstSegments: 'No rated segment is worse than good.',
@@ -69,10 +69,6 @@ export const results = {
       'Segments with dark, blurred or missing images are not rated.',
   },
   pending: {
-    recording: {
-      title: 'Still recording',
-      message: 'The track appears here after you tap Stop.',
-    },
     sending: {
       title: 'Not rated yet',
       message:
@@ -98,7 +94,6 @@ export const results = {
     next: 'Next image',
     enlarge: 'Enlarge image',
     image: 'Road image with faces and plates hidden',
-    zoomHint: 'Pinch or double-tap to zoom',
     showBoxes: 'Show damage boxes',
     hideBoxes: 'Hide damage boxes',
     possible: '{{name}} (possible)',

@@ -5,7 +5,6 @@ import { isUploadConfirmed } from '../../../services/inspections/localInspection
 import { Banner } from '../../common';
 
 const APPEARANCE_BY_STAGE = {
-  recording: { tone: 'info', icon: 'video' },
   sending: { tone: 'neutral', icon: 'cloud-arrow-up' },
   analyzing: { tone: 'info', icon: 'hourglass-half' },
   uploadFailed: { tone: 'error', icon: 'triangle-exclamation' },
@@ -13,9 +12,6 @@ const APPEARANCE_BY_STAGE = {
 } as const;
 
 function getStage(inspection: Inspection): keyof typeof APPEARANCE_BY_STAGE {
-  if (inspection.status === 'recording') {
-    return 'recording';
-  }
   if (inspection.status === 'failed') {
     return isUploadConfirmed(inspection) ? 'analysisFailed' : 'uploadFailed';
   }

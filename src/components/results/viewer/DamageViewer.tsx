@@ -13,6 +13,7 @@ import { GradeBadge } from '../GradeBadge';
 import { DamageBoxes } from './DamageBoxes';
 import { DamageList } from './DamageList';
 import { FullScreenImage } from './FullScreenImage';
+import { PreviewPrefetch } from './PreviewPrefetch';
 import { ReportPreviewButton } from './ReportPreviewButton';
 import { StepButton } from './StepButton';
 import { SurveyImage } from './SurveyImage';
@@ -42,12 +43,16 @@ export function DamageViewer({
   useBackButton(useIsFocused(), onClose);
   useAnnouncement(`${title}, ${subtitle}`);
 
+  const captureRef = image.isUndecided ? null : image.captureRef;
   const ratings = image.ratings.value ?? [];
   const selectedRating =
     ratings.find(({ defectId }) => defectId === selectedDefectId) ??
     ratings.at(0);
   const boxes = (
     <DamageBoxes ratings={ratings} selectedRating={selectedRating} />
+  );
+  const reportButton = captureRef && (
+    <ReportPreviewButton key={captureRef.seq} captureRef={captureRef} />
   );
 
   return (
@@ -65,7 +70,11 @@ export function DamageViewer({
             </Typography>
             <GradeBadge grade={image.line.segment.grade} />
           </View>
-          <Typography variant="caption" color="onSurfaceVariant">
+          <Typography
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.4}
+          >
             {subtitle}
           </Typography>
         </View>
@@ -100,12 +109,7 @@ export function DamageViewer({
             selectedRating={selectedRating}
             onSelect={rating => setSelectedDefectId(rating.defectId)}
           />
-          {image.captureRef && !image.isUndecided && (
-            <ReportPreviewButton
-              key={image.captureRef.seq}
-              captureRef={image.captureRef}
-            />
-          )}
+          {reportButton}
         </View>
       </BottomSheetScrollView>
       <View
@@ -118,10 +122,16 @@ export function DamageViewer({
         <WorkOrderButton image={image} rating={selectedRating} />
         <StepButton image={image} direction="next" onSelect={onSelect} />
       </View>
+      {captureRef && image.next && (
+        <PreviewPrefetch
+          captureRef={{ ...captureRef, seq: captureRef.seq + 1 }}
+        />
+      )}
       {isFullScreen && (
         <FullScreenImage
           image={image}
           boxes={boxes}
+          reportButton={reportButton}
           onSelect={onSelect}
           onClose={() => setIsFullScreen(false)}
         />

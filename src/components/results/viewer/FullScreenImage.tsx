@@ -20,6 +20,7 @@ import type { ViewedImage } from './useViewedImage';
 interface FullScreenImageProps {
   image: ViewedImage;
   boxes: ReactNode;
+  reportButton: ReactNode;
   onSelect(selection: ImageSelection): void;
   onClose(): void;
 }
@@ -28,6 +29,7 @@ interface FullScreenImageProps {
 export function FullScreenImage({
   image,
   boxes,
+  reportButton,
   onSelect,
   onClose,
 }: FullScreenImageProps): ReactElement {
@@ -104,15 +106,7 @@ export function FullScreenImage({
                 direction="previous"
                 onSelect={onSelect}
               />
-              <View style={styles.caption}>
-                <Typography
-                  variant="caption"
-                  color="onSurfaceVariant"
-                  align="center"
-                >
-                  {t('viewer.zoomHint')}
-                </Typography>
-              </View>
+              <View style={styles.action}>{reportButton}</View>
               <StepButton image={image} direction="next" onSelect={onSelect} />
             </View>
           </View>
@@ -137,6 +131,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
+  },
+  action: {
+    flexShrink: 1,
+    borderRadius: radii.full,
+    backgroundColor: darkColors.overlay,
   },
   caption: {
     flexShrink: 1,

@@ -1,7 +1,7 @@
 import { parseTrace } from './parseTrace';
 
 const HEADER = 'timestamp_ms,lat,lng,accuracy_m,speed_mps,heading_deg';
-const ROW = '1000,47.5,9.25,3,8.5,90';
+const ROW = '1750000000000,47.5,9.25,3,8.5,90';
 
 test.each([
   ['a plain file', `${HEADER}\n${ROW}\n`],
@@ -14,7 +14,7 @@ test.each([
 ])('reads %s', (_, text) => {
   expect(parseTrace(text)).toEqual([
     {
-      timestampMs: 1000,
+      timestampMs: 1750000000000,
       lat: 47.5,
       lng: 9.25,
       accuracyM: 3,
@@ -25,7 +25,7 @@ test.each([
 });
 
 test('reads an empty accuracy as 5 m, and an empty speed or heading as unknown', () => {
-  expect(parseTrace(`${HEADER}\n1000,47,9,,,`)).toMatchObject([
+  expect(parseTrace(`${HEADER}\n1750000000000,47,9,,,`)).toMatchObject([
     { accuracyM: 5, speedMps: -1, headingDeg: -1 },
   ]);
 });
@@ -34,9 +34,10 @@ test.each([
   ['', 'found no header'],
   [HEADER, 'no fixes'],
   ['timestamp_ms,lat\n1,2', 'line 1: the header lacks lng'],
-  [`${HEADER}\n${ROW}\n2000,north,9,,,`, 'line 3: lat is "north"'],
-  [`${HEADER}\n1000,147,9,,,`, 'line 2: lat is 147'],
+  [`${HEADER}\n${ROW}\n1750000001000,north,9,,,`, 'line 3: lat is "north"'],
+  [`${HEADER}\n1750000000000,147,9,,,`, 'line 2: lat is 147'],
   [`${HEADER}\n1.39584E+12,47,9,,,`, 'line 2: timestamp_ms is "1.39584E+12"'],
+  [`${HEADER}\n1750000000,47,9,,,`, 'expected Unix time in milliseconds'],
 ])('refuses %j with "%s"', (text, expectedMessage) => {
   expect(() => parseTrace(text)).toThrow(expectedMessage);
 });

@@ -12,8 +12,9 @@ const COLUMNS = [
 const DEFAULT_ACCURACY_M = 5;
 /** How iOS reports an unknown speed or heading. */
 const UNKNOWN_VALUE = -1;
-/** Excludes exponents: a spreadsheet that writes 1.39584E+12 has dropped the timestamp's digits. */
-const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Excludes seconds, and exponents: a spreadsheet that writes 1.39584E+12 has dropped digits. */
+const EPOCH_MS_PATTERN = /^\+?\d{12,13}([.,]\d*)?$/;
 
 function normalizeColumnName(cell: string): string {
   return cell
@@ -27,14 +28,17 @@ function parseFix(
   header: string[],
   lineNumber: number,
 ): LocationFix {
+  const getText = (column: string): string =>
+    cells[header.indexOf(column)]?.trim() ?? '';
+
   function parseCell(column: string, limit: number, fallback?: number): number {
-    const text = cells[header.indexOf(column)]?.trim() ?? '';
+    const text = getText(column);
     if (text === '' && fallback !== undefined) {
       return fallback;
     }
     if (!DECIMAL_PATTERN.test(text)) {
       throw new Error(
-        `line ${lineNumber}: ${column} is "${text}"; expected a plain decimal number`,
+        `line ${lineNumber}: ${column} is "${text}"; expected a number`,
       );
     }
     const value = Number(text.replace(',', '.'));
@@ -51,8 +55,13 @@ function parseFix(
       `line ${lineNumber}: found ${cells.length} cells; the header has ${header.length}`,
     );
   }
+  if (!EPOCH_MS_PATTERN.test(getText('timestamp_ms'))) {
+    throw new Error(
+      `line ${lineNumber}: timestamp_ms is "${getText('timestamp_ms')}"; expected Unix time in milliseconds, with all its digits`,
+    );
+  }
   return {
-    timestampMs: parseCell('timestamp_ms', Number.MAX_SAFE_INTEGER),
+    timestampMs: parseCell('timestamp_ms', Infinity),
     lat: parseCell('lat', 90),
     lng: parseCell('lng', 180),
     accuracyM: parseCell('accuracy_m', Infinity, DEFAULT_ACCURACY_M),

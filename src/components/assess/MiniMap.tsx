@@ -16,41 +16,44 @@ interface MiniMapProps extends Pick<RecordingSnapshot, 'trackLines'> {
 }
 
 /** The track around the vehicle, north up. It is redrawn at each fix, not at each image. */
-export const MiniMap = memo(function MiniMap({
-  center,
-  trackLines,
-  size,
-}: MiniMapProps): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation('assess');
-  const { colors } = useTheme();
-  const bounds = buildBoundsAround(center, RADIUS_M);
-  const surroundingLines = useSurroundingLines(center, RADIUS_M);
-  const lines = trackLines.map(positions => ({
-    positions,
-    color: colors.accent,
-    width: 4,
-  }));
-  return (
-    <View accessible role="img" aria-label={t('miniMap')} style={styles.frame}>
-      <TrackSketch
-        lines={[...surroundingLines, ...lines]}
-        bounds={bounds}
-        size={size}
-        padding={0}
+export const MiniMap = memo(
+  ({ center, trackLines, size }: MiniMapProps): ReactElement => {
+    const styles = useStyles();
+    const { t } = useTranslation('assess');
+    const { colors } = useTheme();
+    const bounds = buildBoundsAround(center, RADIUS_M);
+    const surroundingLines = useSurroundingLines(center, RADIUS_M);
+    const lines = trackLines.map(positions => ({
+      positions,
+      color: colors.accent,
+      width: 4,
+    }));
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('miniMap')}
+        style={styles.frame}
       >
-        <Circle
-          cx={size / 2}
-          cy={size / 2}
-          r={6}
-          fill={colors.info}
-          stroke={colors.onFill}
-          strokeWidth={2}
-        />
-      </TrackSketch>
-    </View>
-  );
-});
+        <TrackSketch
+          lines={[...surroundingLines, ...lines]}
+          bounds={bounds}
+          size={size}
+          padding={0}
+        >
+          <Circle
+            cx={size / 2}
+            cy={size / 2}
+            r={6}
+            fill={colors.info}
+            stroke={colors.onFill}
+            strokeWidth={2}
+          />
+        </TrackSketch>
+      </View>
+    );
+  },
+);
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({

@@ -7,40 +7,38 @@ import { spacing } from '../../theme';
 import { Button } from '../common';
 import { MarkDamageControls } from '../handsFree/MarkDamageControls';
 
-export const RecordingControls = memo(function RecordingControls({
-  status,
-}: {
-  status: RecordingStatus;
-}): ReactElement {
-  const { t } = useTranslation('assess');
-  const { recorder } = useUserServices();
-  const isPaused = status === 'paused';
-  return (
-    <View style={styles.controls}>
-      <MarkDamageControls isPrimary={!isPaused} />
-      <View style={styles.line}>
-        <Button
-          variant={isPaused ? 'primary' : 'secondary'}
-          size="driving"
-          icon={isPaused ? 'play' : 'pause'}
-          label={isPaused ? t('resume') : t('pause')}
-          isDisabled={status === 'stopping'}
-          onPress={() => recorder.setPaused(!isPaused)}
-          style={styles.button}
-        />
-        <Button
-          variant="danger"
-          size="driving"
-          icon="stop"
-          label={t('stop')}
-          isLoading={status === 'stopping'}
-          onPress={recorder.stop}
-          style={styles.button}
-        />
+export const RecordingControls = memo(
+  ({ status }: { status: RecordingStatus }): ReactElement => {
+    const { t } = useTranslation('assess');
+    const { recorder } = useUserServices();
+    const isPaused = status === 'paused';
+    return (
+      <View style={styles.controls}>
+        <MarkDamageControls isPrimary={!isPaused} />
+        <View style={styles.line}>
+          <Button
+            variant={isPaused ? 'primary' : 'secondary'}
+            size="driving"
+            icon={isPaused ? 'play' : 'pause'}
+            label={isPaused ? t('resume') : t('pause')}
+            isDisabled={status === 'stopping'}
+            onPress={() => recorder.setPaused(!isPaused)}
+            style={styles.button}
+          />
+          <Button
+            variant="danger"
+            size="driving"
+            icon="stop"
+            label={t('stop')}
+            isLoading={status === 'stopping'}
+            onPress={recorder.stop}
+            style={styles.button}
+          />
+        </View>
       </View>
-    </View>
-  );
-});
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   controls: { gap: 10 },

@@ -18,67 +18,66 @@ interface InspectionRowProps {
   onOpenMenu(inspectionId: string): void;
 }
 
-export const InspectionRow = memo(function InspectionRow({
-  inspection,
-  onOpenMenu,
-}: InspectionRowProps): ReactElement {
-  const { t } = useTranslation('uploads');
-  const { formatDateTime, formatDistance, formatNumber } = useFormatters();
-  const { isNarrow } = useLayout();
-  const { open } = useInspectionActions();
-  const status = t(`statuses.${useDisplayedStatus(inspection)}`);
-  const name = inspection.name ?? t('unnamed');
-  const date = formatDateTime(inspection.startedAt);
-  const extent = [
-    formatDistance(inspection.distanceM),
-    t('images', {
-      count: inspection.imageCount,
-      formattedCount: formatNumber(inspection.imageCount),
-    }),
-  ];
-  return (
-    <Card style={styles.card}>
-      <Touchable
-        aria-label={[name, date, ...extent, status].join(', ')}
-        onPress={() => open(inspection)}
-        style={styles.summary}
-      >
-        <TrackThumbnail inspection={inspection} size={isNarrow ? 60 : 74} />
-        <View style={styles.texts}>
-          <Typography
-            variant="label"
-            numberOfLines={2}
-            style={styles.besideMenu}
-          >
-            {name}
-          </Typography>
-          <Typography
-            variant="caption"
-            color="onSurfaceVariant"
-            style={styles.besideMenu}
-          >
-            {extent.join(' · ')}
-          </Typography>
-          <View style={styles.statusLine}>
-            <InspectionStatusBadge inspection={inspection} />
-            <Typography variant="caption" color="onSurfaceVariant">
-              {date}
+export const InspectionRow = memo(
+  ({ inspection, onOpenMenu }: InspectionRowProps): ReactElement => {
+    const { t } = useTranslation('uploads');
+    const { formatDateTime, formatDistance, formatNumber } = useFormatters();
+    const { isNarrow } = useLayout();
+    const { open } = useInspectionActions();
+    const status = t(`statuses.${useDisplayedStatus(inspection)}`);
+    const name = inspection.name ?? t('unnamed');
+    const date = formatDateTime(inspection.startedAt);
+    const extent = [
+      formatDistance(inspection.distanceM),
+      t('images', {
+        count: inspection.imageCount,
+        formattedCount: formatNumber(inspection.imageCount),
+      }),
+    ];
+    return (
+      <Card style={styles.card}>
+        <Touchable
+          aria-label={[name, date, ...extent, status].join(', ')}
+          onPress={() => open(inspection)}
+          style={styles.summary}
+        >
+          <TrackThumbnail inspection={inspection} size={isNarrow ? 60 : 74} />
+          <View style={styles.texts}>
+            <Typography
+              variant="label"
+              numberOfLines={2}
+              style={styles.besideMenu}
+            >
+              {name}
             </Typography>
+            <Typography
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.besideMenu}
+            >
+              {extent.join(' · ')}
+            </Typography>
+            <View style={styles.statusLine}>
+              <InspectionStatusBadge inspection={inspection} />
+              <Typography variant="caption" color="onSurfaceVariant">
+                {date}
+              </Typography>
+            </View>
           </View>
-        </View>
-      </Touchable>
-      <Touchable
-        aria-label={t('menu.label', { name })}
-        onPress={() => onOpenMenu(inspection.id)}
-        style={styles.menuButton}
-      >
-        <Icon name="ellipsis-vertical" color="onSurfaceVariant" />
-      </Touchable>
-      <InspectionProgress inspection={inspection} />
-      <InspectionNotes inspection={inspection} />
-    </Card>
-  );
-});
+        </Touchable>
+        <Touchable
+          aria-label={t('menu.label', { name })}
+          onPress={() => onOpenMenu(inspection.id)}
+          style={styles.menuButton}
+        >
+          <Icon name="ellipsis-vertical" color="onSurfaceVariant" />
+        </Touchable>
+        <InspectionProgress inspection={inspection} />
+        <InspectionNotes inspection={inspection} />
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: 10 },

@@ -21,7 +21,7 @@ test('an uploaded image re-renders only the header and one row', async () => {
   const pendingPuts = [];
   phone.services.mediaStore.put = () =>
     new Promise(resolve => pendingPuts.push({ resolve }));
-  addInspection(phone, 4);
+  addInspection(phone, 4, { startedAt: 1 });
   addInspection(phone, 6);
   fireEvent.press(await screen.findByRole('tab', { name: 'Uploads' }));
   phone.setConnection('wifi');

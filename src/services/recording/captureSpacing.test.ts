@@ -43,6 +43,15 @@ test('takes no image below 2 km/h', async () => {
   expect(phone.recording.imageCount).toBe(0);
 });
 
+test('believes a speed of 0 after braking, although the position still drifts', async () => {
+  await phone.drive(5, 6);
+  await phone.drive(1, 2);
+
+  await phone.drive(2, 1.5, { speedMps: 0 });
+
+  expect(phone.recording.speedMps).toBe(0);
+});
+
 test('places an image between the fixes around its exposure', async () => {
   const start = phone.position;
   await phone.drive(1, 10, { headingDeg: 150 });

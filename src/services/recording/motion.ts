@@ -16,6 +16,8 @@ const MIN_STRAIGHTNESS_TO_START = 0.9;
 const MIN_STRAIGHTNESS_TO_CONTINUE = 0.65;
 /** A path that consists mostly of one step is a position jump. */
 const MAX_STEP_SHARE = 0.7;
+/** From a reported speed below this, the vehicle can have stopped by the next fix. */
+const MAX_STOPPING_SPEED_MPS = 3;
 
 export interface Pose extends LatLng {
   headingDeg: number;
@@ -47,6 +49,11 @@ function isMoving(fix: LocationFix, history: readonly Motion[]): boolean {
     : MIN_STRAIGHTNESS_TO_START;
   const stepsM: number[] = [];
   for (let index = history.length - 1; index >= 0; index--) {
+    const { isSpeedReported, speedMps } = history[index];
+    if (isSpeedReported && speedMps < MAX_STOPPING_SPEED_MPS) {
+      // The approach to a stop is no evidence that the vehicle still moves.
+      return false;
+    }
     stepsM.push(computeDistanceM(history[index], history[index + 1] ?? fix));
     const displacementM = computeDistanceM(history[index], fix);
     if (

@@ -2,6 +2,7 @@ import { type CaptureRef, type LatLng } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Camera } from '../../platform/camera/camera';
 import type { ReadonlyStore, Unsubscribe } from '../../types/store';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { Inspections } from '../inspections/inspections';
 import {
   buildInspection,
@@ -65,16 +66,10 @@ export function createRecorder(
   let active: ActiveRecording | null = null;
   let isDisposed = false;
   let stopMonitoring: Unsubscribe | null = null;
-  let lastCommand: Promise<unknown> = recoverRecordings(context, inspections);
-
-  /** Commands run one after another, so that a double tap finds the work already done. */
-  function enqueueCommand<Result>(
-    command: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastCommand.then(command);
-    lastCommand = result.catch(() => {});
-    return result;
-  }
+  // Commands run one after another, so that a double tap finds the work already done.
+  const enqueueCommand = createSerialQueue();
+  const recovery = recoverRecordings(context, inspections);
+  void enqueueCommand(() => recovery);
 
   async function confirmReadiness(): Promise<boolean> {
     await readiness.requestPermissions();

@@ -59,20 +59,36 @@ export function AssessScreen(): ReactElement {
     />
   );
 
+  const nameField = !interrupted && !blocker && (
+    <TextField
+      ref={nameRef}
+      isLabelHidden
+      icon="pen"
+      label={t('nameLabel')}
+      placeholder={isNarrow ? t('shortNameLabel') : t('nameLabel')}
+      maxLength={MAX_INSPECTION_NAME_LENGTH}
+      returnKeyType="done"
+      value={name}
+      onChangeText={setName}
+    />
+  );
+
   return (
     <KeyboardAvoidingTab>
       <View style={styles.columns}>
         {isLandscape && (
           <ScrollView
+            ref={scrollRef}
             style={styles.column}
             contentContainerStyle={styles.content}
           >
             {preview}
+            {nameField}
           </ScrollView>
         )}
         <View style={styles.column}>
           <ScrollView
-            ref={scrollRef}
+            ref={isLandscape ? undefined : scrollRef}
             keyboardShouldPersistTaps="handled"
             onLayout={revealFocusedName}
             contentContainerStyle={styles.content}
@@ -91,19 +107,7 @@ export function AssessScreen(): ReactElement {
             )}
             {!isLandscape && preview}
             <MountChecklist />
-            {!interrupted && !blocker && (
-              <TextField
-                ref={nameRef}
-                isLabelHidden
-                icon="pen"
-                label={t('nameLabel')}
-                placeholder={isNarrow ? t('shortNameLabel') : t('nameLabel')}
-                maxLength={MAX_INSPECTION_NAME_LENGTH}
-                returnKeyType="done"
-                value={name}
-                onChangeText={setName}
-              />
-            )}
+            {!isLandscape && nameField}
           </ScrollView>
           <StartControls
             name={name.trim() || (roadName ?? '')}

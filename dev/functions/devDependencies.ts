@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createCloudTasksQueue } from '../../functions/src/analysis/queue/cloudTasksQueue';
 import type { FunctionDependencies } from '../../functions/src/dependencies';
 import { PRODUCTION_LIMITS, type Limits } from '../../functions/src/limits';
+import { defineModelResources } from '../../functions/src/modelResources';
 import { defineResource } from '../../functions/src/resource';
 import {
   FUNCTIONS_REGION,
@@ -49,11 +50,7 @@ export function createDevDependencies(
       async () => 'kerbline-development-sign-in-code-key',
     ),
     analysisQueue: createCloudTasksQueue(() => FUNCTIONS_REGION),
-    imagePipeline: defineResource(async () => {
-      const { loadImagePipeline } =
-        await import('../../functions/src/analysis/image/imagePipeline');
-      return loadImagePipeline(modelDirectory);
-    }),
+    ...defineModelResources(modelDirectory),
     limits: DEV_LIMITS,
     getNowMs: Date.now,
   };

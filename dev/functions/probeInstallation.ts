@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { defineModelResources } from '../../functions/src/modelResources';
 
 /** Each takes long to load, and most functions need none of them. */
 const LAZY_PACKAGE_NAMES = [
@@ -10,8 +11,10 @@ const LAZY_PACKAGE_NAMES = [
   'onnxruntime-node',
   'sharp',
   'soundswallower',
+  'wavefile',
 ];
 
+const models = defineModelResources(path.join(__dirname, '../models'));
 const requireInstalled = createRequire(__filename);
 
 function assertLazyLoading(): void {
@@ -27,9 +30,7 @@ function assertLazyLoading(): void {
 
 async function assertImageAnalysis(): Promise<void> {
   const { default: sharp } = await import('sharp');
-  const { loadImagePipeline } =
-    await import('../../functions/src/analysis/image/imagePipeline');
-  const pipeline = await loadImagePipeline(path.join(__dirname, '../models'));
+  const pipeline = await models.imagePipeline.load();
   const image = sharp({
     create: { width: 1920, height: 1080, channels: 3, background: 'gray' },
   });
@@ -44,6 +45,7 @@ async function probeInstallation(): Promise<void> {
   assertLazyLoading();
   await import('../../functions/src/storage/s3ObjectStore');
   await import('../../functions/src/mail/smtpMailer');
+  await models.speechEngine.load();
   await assertImageAnalysis();
   console.log('The functions install and load standalone, with their models.');
 }

@@ -16,6 +16,7 @@ import {
 } from './configuration';
 import { createFunctions } from './createFunctions';
 import { PRODUCTION_LIMITS } from './limits';
+import { defineModelResources } from './modelResources';
 import { defineResource } from './resource';
 
 initializeApp();
@@ -38,11 +39,7 @@ module.exports = createFunctions({
     [SIGN_IN_CODE_KEY],
   ),
   analysisQueue: createCloudTasksQueue(readRegion),
-  imagePipeline: defineResource(async () => {
-    const { loadImagePipeline } =
-      await import('./analysis/image/imagePipeline');
-    return loadImagePipeline(path.join(__dirname, '../models'));
-  }),
+  ...defineModelResources(path.join(__dirname, '../models')),
   limits: PRODUCTION_LIMITS,
   getNowMs: Date.now,
 });

@@ -5,12 +5,13 @@ import type { MapMarker } from '../../../src/platform/map/map';
 
 export function TownMapMarker({
   map,
+  zIndex,
   position: { lat, lng },
   content,
   accessibilityLabel,
   onPress,
   onDragEnd,
-}: MapMarker & { map: MapLibreMap }): ReactElement {
+}: MapMarker & { map: MapLibreMap; zIndex: number }): ReactElement {
   const [marker] = useState(
     () => new Marker({ element: document.createElement('div') }),
   );
@@ -21,7 +22,8 @@ export function TownMapMarker({
 
   useEffect(() => {
     marker.setLngLat({ lat, lng });
-  }, [marker, lat, lng]);
+    marker.getElement().style.zIndex = String(zIndex);
+  }, [marker, lat, lng, zIndex]);
 
   useEffect(() => {
     marker.setDraggable(isDraggable).addTo(map);

@@ -96,8 +96,8 @@ export function TownMapView({
     <View style={[styles.frame, style]} aria-label={accessibilityLabel}>
       <div ref={containerRef} className="town-map" />
       {map &&
-        markers?.map(marker => (
-          <TownMapMarker key={marker.id} map={map} {...marker} />
+        markers?.map((marker, index) => (
+          <TownMapMarker key={marker.id} map={map} zIndex={index} {...marker} />
         ))}
     </View>
   );

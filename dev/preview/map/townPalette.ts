@@ -5,7 +5,7 @@ import { MAP_PALETTES } from '../../../src/platform/map/mapPalette';
 export interface TownPalette {
   land: string;
   areas: Record<
-    'residential' | 'industrial' | 'field' | 'forest' | 'park' | 'building',
+    'housing' | 'industrial' | 'field' | 'forest' | 'park' | 'building',
     string[]
   >;
   water: string;
@@ -20,7 +20,7 @@ export interface TownPalette {
 const SATELLITE_PALETTE: TownPalette = {
   land: '#56653F',
   areas: {
-    residential: ['#4A5B3B', '#5D6749'],
+    housing: ['#4A5B3B', '#5D6749'],
     industrial: ['#74736C', '#858278'],
     field: ['#4F6B37', '#6F8145', '#A09762', '#75654A'],
     forest: ['#243A25', '#2E4629'],
@@ -48,7 +48,7 @@ export function getTownPalette(
   return {
     ...colors,
     areas: {
-      residential: [colors.land],
+      housing: [colors.land],
       industrial: [colors.land],
       field: [`${park}20`, `${park}70`],
       forest: [park],

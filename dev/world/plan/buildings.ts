@@ -50,7 +50,7 @@ export function planBuildings({ blocks }: Layout): Point[][] {
 
   const footprints: Point[][] = [];
   const builtUpBlocks = blocks.filter(
-    ({ landUse }) => landUse === 'residential' || landUse === 'industrial',
+    ({ landUse }) => landUse === 'housing' || landUse === 'industrial',
   );
   for (const block of builtUpBlocks) {
     const style = getBuildingStyle(block);

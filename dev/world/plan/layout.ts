@@ -17,8 +17,7 @@ import {
 } from './streetNames';
 
 export type StreetKind = 'primary' | 'secondary' | 'residential';
-export type LandUse =
-  'residential' | 'industrial' | 'park' | 'field' | 'forest';
+export type LandUse = 'housing' | 'industrial' | 'park' | 'field' | 'forest';
 
 export interface PlannedStreet {
   name: string;
@@ -166,7 +165,7 @@ export function planLayout(): Layout {
       if (index === RING_ROAD_NAMES.length) {
         addFarmland(corners);
       } else {
-        addDistrict(corners, isIndustrial ? 'industrial' : 'residential');
+        addDistrict(corners, isIndustrial ? 'industrial' : 'housing');
       }
     }
   });

@@ -24,7 +24,7 @@ export type SampleOrder = [
 /** Newest first. */
 // prettier-ignore
 export const SAMPLE_ORDERS: SampleOrder[] = [
-  ['Pothole at bus stop', 'pothole', 'high', 'High Street', 0.12, 'worker', { assignee: 'driver', isStarted: true, photoCount: 2, description: 'Deep hole in the bus bay, about half a metre wide. Buses splash the shelter when it rains.' }],
+  ['Pothole at bus stop', 'pothole', 'high', 'High Street', 0.165, 'worker', { assignee: 'driver', isStarted: true, photoCount: 2, description: 'Deep hole in the bus bay, about half a metre wide. Buses splash the shelter when it rains.' }],
   ['Guardrail bent outwards', 'guardrail', 'urgent', 'Bridge Street', 0.3, 'driver', { photoCount: 1, description: 'Hit by a vehicle overnight. Two posts are loose and the rail end points at the cycle lane. Cones are out.' }],
   ['Blocked drain', 'drain', 'medium', 'Station Road', 0.2, 'driver', { photoCount: 1, description: 'Full of leaves and grit. Water stands across half the lane.' }],
   ['Hedge hides the sign', 'vegetation', 'low', 'Orchard Road', 0.34, 'worker', { photoCount: 1, description: 'The speed limit sign cannot be read when driving into town.' }],

@@ -5,9 +5,14 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import {
+  createEntrySearch,
+  type EntrySearch,
+} from '../services/workOrders/entrySearch';
 import type { WorkOrderEntry } from '../services/workOrders/workOrderRepository';
 import { useUserServices } from './useServices';
 
@@ -27,6 +32,21 @@ export function useWorkOrderEntries(): readonly WorkOrderEntry[] {
 export function useUnsentEntries(): WorkOrderEntry[] {
   const { workOrders } = useUserServices();
   return useStore(workOrders.store, useShallow(workOrders.getUnsentEntries));
+}
+
+export function useEntrySearch(): EntrySearch {
+  const { roads } = useUserServices();
+  const [searchEntries, setSearchEntries] = useState(() =>
+    createEntrySearch(roads.findRoadName),
+  );
+  useEffect(
+    () =>
+      roads.store.subscribe(() =>
+        setSearchEntries(() => createEntrySearch(roads.findRoadName)),
+      ),
+    [roads],
+  );
+  return searchEntries;
 }
 
 /** "You", a member's name, or a neutral term while the name is unknown. */

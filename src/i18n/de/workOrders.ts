@@ -118,7 +118,7 @@ export const workOrders: typeof english = {
     reasons: {
       offline:
         'Sie sind offline. Ihre Änderungen sind sicher und werden im WLAN gesendet.',
-      waitingForWifi: 'Ihre Änderungen werden im WLAN gesendet.',
+      waitingForWifi: 'Wird im WLAN gesendet.',
       attachments: 'Fotos und Sprachnotizen folgen im WLAN.',
       failed: 'Der Server hat nicht geantwortet. Ihre Änderungen sind sicher.',
     },
@@ -234,7 +234,7 @@ export const workOrders: typeof english = {
     title: 'Abschluss',
     optional: 'Optional',
     notePlaceholder: 'Was wurde gemacht?',
-    saved: 'Als erledigt markiert',
+    saved: 'Auftrag abgeschlossen',
   },
   history: {
     title: 'Verlauf',
@@ -256,10 +256,10 @@ export const workOrders: typeof english = {
   conflict: {
     title: 'Dieser Auftrag wurde inzwischen geändert',
     subtitle:
-      'Er wurde gespeichert, bevor Ihre Änderung gesendet war: {{name}}, {{time}}.',
+      'Gespeichert {{timeAgo}} ({{name}}), bevor Ihre Änderung gesendet war.',
     deletedTitle: 'Dieser Auftrag wurde gelöscht',
     deletedSubtitle:
-      'Er wurde gelöscht, bevor Ihre Änderung gesendet war: {{name}}, {{time}}.',
+      'Gelöscht {{timeAgo}} ({{name}}), bevor Ihre Änderung gesendet war.',
     mine: 'Meine',
     server: 'Server',
     empty: 'Leer',

@@ -110,7 +110,7 @@ export const workOrders = {
     reasons: {
       offline:
         'You are offline. Your changes are safe and will be sent on Wi-Fi.',
-      waitingForWifi: 'Your changes will be sent on Wi-Fi.',
+      waitingForWifi: 'Will be sent on Wi-Fi.',
       attachments: 'Photos and voice notes will follow on Wi-Fi.',
       failed: 'The server did not answer. Your changes are safe.',
     },
@@ -131,7 +131,7 @@ export const workOrders = {
   editor: {
     newTitle: 'New work order',
     editTitle: 'Edit work order',
-    titlePlaceholder: 'What needs to be fixed?',
+    titlePlaceholder: 'What needs fixing?',
     descriptionPlaceholder: 'Size, lane, what to bring',
     characterCount: '{{length}} of {{maxLength}}',
     save: 'Save',
@@ -147,7 +147,7 @@ export const workOrders = {
     noPosition: 'No GPS position. Place the pin by hand.',
     duplicate: {
       title: 'Already reported?',
-      message: '“{{title}}” is open {{distance}} from here.',
+      message: '“{{title}}” is still open, {{distance}} from this pin.',
       view: 'View',
       viewOrder: 'View that order',
       saveAnyway: 'Save anyway',
@@ -224,7 +224,7 @@ export const workOrders = {
     title: 'Finish work order',
     optional: 'Optional',
     notePlaceholder: 'What was done?',
-    saved: 'Marked as done',
+    saved: 'Work order finished',
   },
   history: {
     title: 'History',
@@ -245,10 +245,10 @@ export const workOrders = {
   },
   conflict: {
     title: 'This order changed in the meantime',
-    subtitle: 'It was saved before your edit was sent: {{name}}, {{time}}.',
+    subtitle: '{{name}} saved it {{timeAgo}}, before your edit was sent.',
     deletedTitle: 'This order was deleted',
     deletedSubtitle:
-      'It was deleted before your edit was sent: {{name}}, {{time}}.',
+      '{{name}} deleted it {{timeAgo}}, before your edit was sent.',
     mine: 'Mine',
     server: 'Server',
     empty: 'None',
@@ -270,7 +270,7 @@ export const workOrders = {
       attachment: 'A photo or voice note could not be sent.',
       invalid: 'The server could not use this change.',
     },
-    kept: 'It stays on this phone until you discard it.',
+    kept: 'Your change stays on this phone until you discard it.',
     saveAsNew: 'Save as new',
     discard: 'Discard',
     discardDialog: {

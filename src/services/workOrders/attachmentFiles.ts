@@ -45,6 +45,17 @@ export function createAttachmentFiles({
   const buildKey = (fileName: string): string =>
     buildAttachmentKey(profile.orgId, profile.userId, fileName);
 
+  /** A survey image's inspection is unknown to the server until its upload begins. */
+  function fetchPreviewUrl(key: MediaKey): Promise<string | null> {
+    return mediaStore
+      .getPreviewUrl(key)
+      .catch(error =>
+        toBackendError(error).reason === 'not_found'
+          ? null
+          : Promise.reject(error),
+      );
+  }
+
   /** Resolves to false when the server could not be asked, so that the removal is tried again later. */
   function removeFromServer(key: string): Promise<boolean> {
     return mediaStore.remove(key).then(
@@ -68,7 +79,7 @@ export function createAttachmentFiles({
         typeof key === 'string' ? getAttachmentPath(userDirectory, key) : null;
       return path && (await files.getByteCount(path)) !== null
         ? files.getUri(path)
-        : mediaStore.getPreviewUrl(key);
+        : fetchPreviewUrl(key);
     },
     async removeUnusedFiles(entries, draftKeys) {
       const neededKeys = new Set(draftKeys);

@@ -48,28 +48,6 @@ export function countActiveFilters({
   );
 }
 
-/** Ignores case and accents, and treats ß as ss. */
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss');
-}
-
-const searchTextByOrder = new WeakMap<WorkOrder, string>();
-
-function getSearchText(order: WorkOrder): string {
-  let text = searchTextByOrder.get(order);
-  if (text === undefined) {
-    text = normalizeText(
-      `${order.title}\n${order.description}\n${order.completionNote ?? ''}`,
-    );
-    searchTextByOrder.set(order, text);
-  }
-  return text;
-}
-
 export function filterEntries(
   entries: readonly WorkOrderEntry[],
   { categories, priorities, statuses, isMineOnly }: WorkOrderFilter,
@@ -84,20 +62,6 @@ export function filterEntries(
         order.createdBy === userId ||
         order.assigneeId === userId),
   );
-}
-
-/** Keeps the orders whose title, description or completion note contain every word of `searchText`. */
-export function searchEntries(
-  entries: readonly WorkOrderEntry[],
-  searchText: string,
-): readonly WorkOrderEntry[] {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
-  return words.length === 0
-    ? entries
-    : entries.filter(({ order }) => {
-        const text = getSearchText(order);
-        return words.every(word => text.includes(word));
-      });
 }
 
 /** Lower keys sort first. */

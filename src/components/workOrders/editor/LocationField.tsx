@@ -8,7 +8,7 @@ import { createStyleHook, radii, spacing } from '../../../theme';
 import { Field, Icon, Touchable, Typography } from '../../common';
 import { LocationPreview } from '../map/LocationPreview';
 
-const MAP_HEIGHT = 112;
+const MAP_HEIGHT = 96;
 
 interface LocationFieldProps {
   content: WorkOrderContent;
@@ -76,7 +76,7 @@ const useStyles = createStyleHook(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
-      padding: spacing.md,
+      padding: spacing.sm,
       borderRadius: radii.card,
       borderWidth: 1,
       borderStyle: 'dashed',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useLayout } from '../../../hooks/useLayout';
 import { useUserServices } from '../../../hooks/useServices';
 import { sizes, spacing, type ToneName } from '../../../theme';
 import {
@@ -87,8 +88,17 @@ export function ListPlaceholder({
   isLoading,
   ...messageProps
 }: Placeholder): ReactElement {
+  const { isLandscape, isNarrow } = useLayout();
   if (!isLoading) {
-    return <StateMessage {...messageProps} style={styles.message} />;
+    return (
+      <StateMessage
+        {...messageProps}
+        style={[
+          styles.message,
+          !isLandscape && !isNarrow && styles.tallScreenMessage,
+        ]}
+      />
+    );
   }
   return (
     <View
@@ -112,7 +122,8 @@ export function ListPlaceholder({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingTop: 96 },
+  message: { alignSelf: 'center', maxWidth: '100%' },
+  tallScreenMessage: { maxWidth: 320, paddingTop: 96 },
   skeleton: { gap: spacing.md, paddingTop: spacing.md },
   skeletonRow: { flexDirection: 'row', gap: spacing.md },
   skeletonLines: { flex: 1, gap: 10 },

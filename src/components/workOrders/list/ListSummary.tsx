@@ -21,8 +21,6 @@ import {
 import { useOrderCountOptions } from '../useOrderCountOptions';
 
 const TIME_REFRESH_INTERVAL_MS = 30_000;
-const LINE_HEIGHT = 36;
-const HIT_SLOP = (sizes.target - LINE_HEIGHT) / 2;
 
 const SORT_ICONS: Record<SortOrder, IconName> = {
   distance: 'location-arrow',
@@ -53,7 +51,7 @@ function SyncStatusButton(): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('sync.hint')}
-      hitSlop={HIT_SLOP}
+
       onPress={syncNow}
       style={styles.control}
     >
@@ -101,7 +99,7 @@ export function ListSummary({
     <View style={styles.summary}>
       <Touchable
         accessibilityHint={t('sort.title')}
-        hitSlop={HIT_SLOP}
+
         onPress={() => setIsSheetVisible(true)}
         style={styles.control}
       >
@@ -138,13 +136,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
   },
   control: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: LINE_HEIGHT,
+    minHeight: sizes.target,
     maxWidth: '100%',
   },
   text: { flexShrink: 1 },

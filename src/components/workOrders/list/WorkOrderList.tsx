@@ -38,6 +38,8 @@ export interface WorkOrderViewProps {
   queryKey: string;
   position: LatLng | null;
   placeholder: Placeholder;
+  /** Banners to show above the orders. */
+  notices: ReactElement;
   onOpen(workOrderId: string): void;
   onPositionNeeded(): void;
 }
@@ -47,6 +49,7 @@ export function WorkOrderList({
   queryKey,
   position,
   placeholder,
+  notices,
   onOpen,
   onPositionNeeded,
 }: WorkOrderViewProps): ReactElement {
@@ -62,7 +65,9 @@ export function WorkOrderList({
     [entries, sortOrder, sortOrigin],
   );
   // A native scroll cancels the touch, so both states are needed to keep rows still under the finger.
-  const rows = useHeldValue(sortedEntries, isTouching || isDragging);
+  const isHeld = isTouching || isDragging;
+  const rows = useHeldValue(sortedEntries, isHeld);
+  const heldNotices = useHeldValue(notices, isHeld);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({
@@ -90,13 +95,6 @@ export function WorkOrderList({
 
   return (
     <>
-      {rows.length > 0 && (
-        <ListSummary
-          orderCount={rows.length}
-          hasPosition={position !== null}
-          onPositionNeeded={onPositionNeeded}
-        />
-      )}
       <View
         testID="work-order-list"
         style={styles.list}
@@ -109,6 +107,18 @@ export function WorkOrderList({
           data={rows}
           renderItem={renderRow}
           keyExtractor={entry => entry.order.id}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {heldNotices}
+              {rows.length > 0 && (
+                <ListSummary
+                  orderCount={rows.length}
+                  hasPosition={position !== null}
+                  onPositionNeeded={onPositionNeeded}
+                />
+              )}
+            </View>
+          }
           ListEmptyComponent={<ListPlaceholder {...placeholder} />}
           contentContainerStyle={styles.content}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -128,6 +138,7 @@ export function WorkOrderList({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_PADDING },
+  header: { gap: 6 },
   row: { paddingBottom: spacing.md },
   createButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
 });

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useUserServices } from '../../../hooks/useServices';
-import { useUnsentEntries } from '../../../hooks/useWorkOrders';
+import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 import { Banner } from '../../common';
-import { ConflictSheet } from '../sync/ConflictSheet';
 import { UnsentBanner } from '../sync/UnsentBanner';
-import { useConflictPrompt } from '../sync/useConflictPrompt';
 
 function DraftBanner(): ReactElement | null {
   const { t } = useTranslation('workOrders');
@@ -44,23 +42,28 @@ function DraftBanner(): ReactElement | null {
   );
 }
 
+interface WorkOrderNoticesProps {
+  unsentEntries: WorkOrderEntry[];
+  onReviewConflict(): void;
+}
+
 /** What needs the user's attention, whatever the filter hides: drafts, decisions and unsent changes. */
-export function WorkOrderNotices(): ReactElement {
+export function WorkOrderNotices({
+  unsentEntries,
+  onReviewConflict,
+}: WorkOrderNoticesProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
-  const unsentEntries = useUnsentEntries();
   const waitingEntries = unsentEntries.filter(
     entry => entry.syncState === 'local',
   );
   const blockedEntries = unsentEntries.filter(
     entry => entry.syncState !== 'local',
   );
-  const conflict = blockedEntries.find(entry => entry.syncState === 'conflict');
-  const prompt = useConflictPrompt(conflict);
 
   function reviewNextOrder(): void {
-    if (conflict) {
-      prompt.openPrompt();
+    if (blockedEntries.some(entry => entry.syncState === 'conflict')) {
+      onReviewConflict();
     } else {
       navigation.navigate('WorkOrderDetail', {
         workOrderId: blockedEntries[0].order.id,
@@ -83,7 +86,6 @@ export function WorkOrderNotices(): ReactElement {
         title={t('sync.unsent', { count: waitingEntries.length })}
         entries={waitingEntries}
       />
-      <ConflictSheet entry={prompt.entry} onClose={prompt.closePrompt} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type {
   MapHandle,
   MapMarker,
@@ -20,7 +20,7 @@ import {
   type Cluster,
 } from '../../../services/workOrders/clustering';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
-import { sizes, spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import { Banner, RoundButton, ThemedMap } from '../../common';
 import { CreateButton } from '../list/CreateButton';
 import type { WorkOrderViewProps } from '../list/WorkOrderList';
@@ -43,6 +43,7 @@ export function WorkOrderMap({
   queryKey,
   position,
   placeholder,
+  notices,
   onOpen,
   onPositionNeeded,
 }: WorkOrderViewProps): ReactElement {
@@ -69,21 +70,24 @@ export function WorkOrderMap({
     [entries, selectedId],
   );
   const hasPoints = points.length > 0;
+  const hasShownOrdersRef = useRef(hasPoints);
 
   function showAllOrders(): void {
     const target = buildOrdersTarget(entries);
     if (target) {
+      hasShownOrdersRef.current = true;
       mapRef.current?.moveTo(target);
     }
   }
 
   // The first orders, or the results of a new filter or search, must not be out of sight.
   const revealOrders = useEffectEvent(() => {
-    if (viewport && (clusters.length === 0 || initialTarget === WORLD_TARGET)) {
+    if (viewport && (clusters.length === 0 || !hasShownOrdersRef.current)) {
       showAllOrders();
     }
   });
-  useEffect(() => revealOrders(), [queryKey, hasPoints]);
+  const isMapReady = viewport !== null;
+  useEffect(() => revealOrders(), [queryKey, hasPoints, isMapReady]);
 
   function showUser(): void {
     if (position) {
@@ -165,8 +169,17 @@ export function WorkOrderMap({
             onPress={onOpen}
           />
         )}
-        {entries.length === 0 && (
-          <Banner {...placeholder} message={undefined} />
+        {!selectedEntry && (
+          <ScrollView
+            style={styles.notices}
+            contentContainerStyle={styles.noticeList}
+            alwaysBounceVertical={false}
+          >
+            {notices}
+            {entries.length === 0 && (
+              <Banner {...placeholder} message={undefined} />
+            )}
+          </ScrollView>
         )}
       </View>
       <OrdersAtPointSheet
@@ -180,7 +193,7 @@ export function WorkOrderMap({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginTop: 10 },
+  container: { flex: 1 },
   map: { flex: 1 },
   controls: {
     position: 'absolute',
@@ -198,5 +211,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
+  notices: { maxHeight: 160, borderRadius: radii.inset },
+  noticeList: { gap: 6 },
   createButton: { alignSelf: 'flex-end' },
 });

@@ -9,7 +9,7 @@ import type { PhotoFormRoute } from '../../../types/workOrderRoutes';
 import { Field, Icon, showToast, Touchable } from '../../common';
 import { PhotoButton } from './PhotoButton';
 
-const TILE_SIZE = 80;
+const TILE_SIZE = 72;
 
 interface PhotoFieldProps {
   label: string;

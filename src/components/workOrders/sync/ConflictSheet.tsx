@@ -114,7 +114,7 @@ export function ConflictSheet({
   onClose,
 }: ConflictSheetProps): ReactElement | null {
   const { t } = useTranslation('workOrders');
-  const { formatDateTime } = useFormatters();
+  const { formatTimeAgo } = useFormatters();
   const { workOrders } = useUserServices();
   const runAction = useSaveAction();
   // The last conflict stays rendered, without effect, while the sheet slides out.
@@ -125,7 +125,7 @@ export function ConflictSheet({
   }
   const { id, deletedAt, updatedAt } = entry.record.base;
   const isDeleted = deletedAt !== null;
-  const author = { name: authorName, time: formatDateTime(updatedAt) };
+  const author = { name: authorName, timeAgo: formatTimeAgo(updatedAt) };
 
   function keepMine(): void {
     const keptId = workOrders.keepLocalEdit(id);

@@ -14,17 +14,22 @@ import { WorkOrderNotices } from '../../../components/workOrders/list/WorkOrderN
 import { WorkOrderToolbar } from '../../../components/workOrders/list/WorkOrderToolbar';
 import { usePositionRequest } from '../../../components/workOrders/map/usePositionRequest';
 import { WorkOrderMap } from '../../../components/workOrders/map/WorkOrderMap';
+import { ConflictSheet } from '../../../components/workOrders/sync/ConflictSheet';
+import { useConflictPrompt } from '../../../components/workOrders/sync/useConflictPrompt';
 import { useHeldValue } from '../../../hooks/useHeldValue';
 import { useUserServices } from '../../../hooks/useServices';
 import {
   useSteppedPosition,
   useUserPosition,
 } from '../../../hooks/useUserPosition';
-import { useWorkOrderEntries } from '../../../hooks/useWorkOrders';
+import {
+  useEntrySearch,
+  useUnsentEntries,
+  useWorkOrderEntries,
+} from '../../../hooks/useWorkOrders';
 import {
   EMPTY_FILTER,
   filterEntries,
-  searchEntries,
 } from '../../../services/workOrders/workOrderQuery';
 import { spacing } from '../../../theme';
 
@@ -41,13 +46,18 @@ export function WorkOrdersScreen(): ReactElement {
   const userPosition = useUserPosition();
   const position = useSteppedPosition(userPosition.fix, POSITION_STEP_M);
   const { requestPosition, accessDialog } = usePositionRequest(userPosition);
+  const unsentEntries = useUnsentEntries();
+  const conflictPrompt = useConflictPrompt(
+    unsentEntries.find(entry => entry.syncState === 'conflict'),
+  );
+  const searchEntries = useEntrySearch();
 
   // A hidden tab does not filter and sort, so that a save elsewhere costs the same at any order count.
   const entries = useHeldValue(useWorkOrderEntries(), !useIsFocused());
   const matchingEntries = useMemo(
     () =>
       searchEntries(filterEntries(entries, filter, userId), deferredSearchText),
-    [entries, filter, userId, deferredSearchText],
+    [entries, filter, userId, searchEntries, deferredSearchText],
   );
 
   const placeholder = usePlaceholder(entries.length > 0, () => {
@@ -69,15 +79,24 @@ export function WorkOrdersScreen(): ReactElement {
           matchingEntries={matchingEntries}
           onSearchTextChange={setSearchText}
         />
-        <WorkOrderNotices />
       </View>
       <WorkOrderView
         entries={matchingEntries}
         queryKey={JSON.stringify([filter, deferredSearchText])}
         position={position}
         placeholder={placeholder}
+        notices={
+          <WorkOrderNotices
+            unsentEntries={unsentEntries}
+            onReviewConflict={conflictPrompt.openPrompt}
+          />
+        }
         onOpen={openOrder}
         onPositionNeeded={requestPosition}
+      />
+      <ConflictSheet
+        entry={conflictPrompt.entry}
+        onClose={conflictPrompt.closePrompt}
       />
       {accessDialog}
     </View>
@@ -86,5 +105,5 @@ export function WorkOrdersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 2 },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -4,7 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +55,12 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   useBackButton(isVisible, onClose);
 
+  // An open BottomSheetModal reads a shared value during render when `topInset` changes.
+  const [topInset, setTopInset] = useState(insets.top);
+  if (!isVisible && topInset !== insets.top) {
+    setTopInset(insets.top);
+  }
+
   useEffect(() => {
     if (!isVisible) {
       return;
@@ -63,7 +75,7 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      topInset={insets.top + spacing.sm}
+      topInset={topInset + spacing.sm}
       onDismiss={isVisible ? onClose : undefined}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}

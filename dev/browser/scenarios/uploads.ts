@@ -1,5 +1,8 @@
 import type { Scenario, ScenarioContext } from '../scenario';
 
+/** Covers the cold start of the upload functions. */
+const SERVER_TIMEOUT_MS = 120_000;
+
 async function recordInspection(
   { tap, fill, waitForText, control }: ScenarioContext,
   name: string,
@@ -33,6 +36,26 @@ export const scenarios: Scenario[] = [
       await capture('metered-wifi', ['small', 'landscape']);
       await tap('Wait');
       await capture('metered-wifi-declined');
+
+      await control(({ user: { inspections } }) => {
+        for (const { id, name } of Object.values(
+          inspections.store.getState().inspectionById,
+        )) {
+          if (name === 'North district') {
+            inspections.updateInspection(id, {
+              status: 'failed',
+              uploadFailure: 'refused',
+            });
+          } else if (name === 'School routes') {
+            inspections.updateInspection(id, {
+              status: 'failed',
+              summary: undefined,
+            });
+          }
+        }
+      });
+      await waitForText(/^The analysis did not finish/);
+      await capture('refused-and-analysis-failed');
     },
   },
   {
@@ -59,7 +82,7 @@ export const scenarios: Scenario[] = [
         });
         phone.setConnection('wifi');
       });
-      await waitForText(/ left$/, 60_000);
+      await waitForText(/ left$/, SERVER_TIMEOUT_MS);
       await capture('uploading', ['small', 'largeText']);
 
       await control(phone => phone.setForeground(false));
@@ -83,12 +106,16 @@ export const scenarios: Scenario[] = [
         platform.transfer.fault = null;
       });
       await tap('Retry');
-      await waitForText(/was left out\.$/, 60_000);
+      await waitForText(/was left out\.$/, SERVER_TIMEOUT_MS);
       await capture('image-lost');
 
       await tap(/^Options for/);
       await waitForText('Delete local copy');
       await capture('menu', ['small']);
+
+      await tap('Delete local copy');
+      await waitForText(/freed/);
+      await capture('local-copy-deleted');
     },
   },
 ];

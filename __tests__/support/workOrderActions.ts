@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export const openWorkOrdersTab = () => pressControl('tab', 'Work Orders');
+
+/** Rows and pins are both labelled with the title, followed by the priority. */
+export const openWorkOrder = (title: string) =>
+  pressControl('button', new RegExp(`^${title}, \\w+ priority`));
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** FlashList recycles its cells, so a row's position is its cell's `index` and not its order in the tree. */
+function getRowIndex(element): number {
+  return element ? (element.props.index ?? getRowIndex(element.parent)) : 0;
+}
+
+/** The titles of the list's rows from the top, or of the map's pins. */
+export function listShownTitles(): string[] {
+  return screen
+    .queryAllByLabelText(/^[^,]+, (Low|Medium|High|Urgent) priority/)
+    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
+    .map(element => element.props.accessibilityLabel.split(',')[0]);
+}

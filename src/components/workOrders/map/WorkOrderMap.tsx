@@ -38,6 +38,9 @@ import {
 } from './markers';
 import { OrdersAtPointSheet } from './OrdersAtPointSheet';
 
+/** Keeps fitted orders clear of the buttons. */
+const MAP_PADDING = { top: sizes.target, bottom: sizes.target };
+
 export function WorkOrderMap({
   entries,
   queryKey,
@@ -138,6 +141,7 @@ export function WorkOrderMap({
         ref={mapRef}
         accessibilityLabel={t('map.label')}
         initialTarget={initialTarget}
+        padding={MAP_PADDING}
         markers={[
           ...buildUserMarkers(position, t('map.myPosition')),
           ...clusters.map(buildMarker),
@@ -199,6 +203,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.md,
     right: spacing.lg,
+    flexDirection: 'row-reverse',
     gap: spacing.sm,
   },
   footer: {

@@ -1,0 +1,164 @@
+import {
+  buildAttachmentKey,
+  MAX_DESCRIPTION_LENGTH,
+  type WorkOrder,
+  type WorkOrderChanges,
+} from '@kerbline/contract';
+import {
+  editWorkOrderAsWebSystem,
+  writeWorkOrder,
+} from '../../seed/workOrders';
+import { buildWorkOrder } from '../../workOrders/fixtures';
+import { renderPhoto } from '../../world/frames/renderPhoto';
+import { getStreetPosition } from '../../world/town';
+import type { Scenario, ScenarioContext } from '../scenario';
+import { openWorkOrders, SHEET_RESIZE_WARNING } from './workOrders';
+
+const LONGEST_TITLE =
+  'Fahrbahnübergangskonstruktion at the northern abutment has come loose once again';
+const LONGEST_DESCRIPTION = ''.padEnd(
+  MAX_DESCRIPTION_LENGTH,
+  'The joint bangs under every lorry, and two of the anchor bolts have sheared off. ',
+);
+
+/** Stores one order and opens it. Resolves to a function that edits it as the web system. */
+async function openOrder(
+  context: ScenarioContext,
+  overrides: Partial<WorkOrder> = {},
+): Promise<(changes: WorkOrderChanges) => Promise<void>> {
+  const { firestore, objectStore } = context.admin;
+  const { id: orgId, members } = context.organisation;
+  const photoKey = buildAttachmentKey(
+    orgId,
+    members.worker.userId,
+    'photo.jpg',
+  );
+  const order = buildWorkOrder({
+    id: `${orgId}-order`,
+    orgId,
+    createdBy: members.worker.userId,
+    title: 'Pothole at bus stop',
+    description: 'Deep hole in the bus bay, about half a metre wide.',
+    photoKeys: [photoKey],
+    ...getStreetPosition('High Street', 0.165),
+    ...overrides,
+  });
+  const editRemotely = (changes: WorkOrderChanges): Promise<void> =>
+    editWorkOrderAsWebSystem(
+      firestore,
+      order.id,
+      members.admin.userId,
+      changes,
+    );
+  await objectStore.putObject(
+    photoKey,
+    await renderPhoto('pothole'),
+    'image/jpeg',
+  );
+  await writeWorkOrder(firestore, order);
+  await editRemotely({ assigneeId: members.driver.userId, priority: 'high' });
+  await openWorkOrders(context);
+  await context.tap(order.title);
+  return editRemotely;
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'finish',
+    async run(context) {
+      const { capture, control, fill, scrollTo, tap, waitForText } = context;
+      await openOrder(context);
+      await waitForText('Assigned to you');
+      await capture('open', ['small', 'largeText']);
+
+      await control(phone => phone.setConnection('cellular'));
+      await tap('Mark Done');
+      await fill('Completion note', 'Cut square, filled and sealed.');
+      await tap('Choose from library');
+      await waitForText('Remove photo 1');
+      await capture('mark-done', ['small']);
+      await tap('Mark Done');
+      await scrollTo('Work completed');
+      await capture('done');
+      await scrollTo('History');
+      await capture('history', ['small']);
+
+      await tap('Back');
+      await waitForText('1 order not sent');
+      await capture('unsent', ['small', 'largeText']);
+    },
+  },
+  {
+    name: 'long-text',
+    member: 'admin',
+    expectedConsoleMessages: [/status of 404.*getPreviewUrl/],
+    async run(context) {
+      const { capture, scrollTo, tap, waitForText } = context;
+      await openOrder(context, {
+        title: LONGEST_TITLE,
+        description: LONGEST_DESCRIPTION,
+        needsPlacement: true,
+        photoKeys: [],
+        captureRef: { inspectionId: 'not-uploaded', seq: 0 },
+      });
+      await waitForText('Shown once the survey image is anonymized');
+      await capture('long-text', ['small', 'largeText']);
+      await scrollTo('Delete work order');
+      await tap('Delete work order');
+      await waitForText('Delete this work order?');
+      await capture('delete');
+      await tap('Cancel');
+
+      await tap('Edit');
+      await waitForText('80 of 80');
+      await capture('long-text-editor', ['small']);
+      await tap('Back');
+      await waitForText('Mark Done');
+      await tap('Back');
+      await capture('long-text-row', ['small', 'largeText']);
+    },
+  },
+  {
+    name: 'conflict',
+    expectedConsoleMessages: [SHEET_RESIZE_WARNING],
+    async run(context) {
+      const { capture, control, fill, tap, waitForText } = context;
+      const editRemotely = await openOrder(context);
+      await control(phone => phone.setConnection('cellular'));
+      await tap('Start work');
+      await tap('Edit');
+      await tap('Medium');
+      await fill('Description', LONGEST_DESCRIPTION);
+      await tap('Save');
+      await waitForText('Send now');
+      await editRemotely({ priority: 'urgent' });
+      await control(phone => phone.setConnection('wifi'));
+      await waitForText(/^Amira Haddad saved it/);
+      await capture('conflict', ['small', 'largeText']);
+      await tap('Close');
+      await capture('conflict-postponed');
+
+      await editRemotely({ deletedAt: Date.now() });
+      await waitForText(/saves your version as a new order/);
+      await capture('conflict-deleted');
+      await tap('Keep server');
+      await waitForText('This order is no longer here');
+      await capture('missing');
+    },
+  },
+  {
+    name: 'refusal',
+    expectedConsoleMessages: [/status of 404.*updateWorkOrder/],
+    async run(context) {
+      const { admin, capture, organisation, tap, waitForText } = context;
+      await openOrder(context);
+      await admin.firestore.doc(`workOrders/${organisation.id}-order`).delete();
+      await tap('Start work');
+      await waitForText('Your change was not accepted');
+      await capture('refusal', ['small']);
+      await tap('Back');
+      await waitForText('1 order needs your decision');
+      await capture('refusal-row');
+    },
+  },
+];

@@ -6,6 +6,8 @@ from pathlib import Path
 import torch
 from torch import Tensor, nn
 
+from privacy_models.quantization import save_with_float16_kernels
+
 from .annotations import CATEGORY_NAMES
 from .network import DamageNetwork, decode_boxes
 from .settings import UNCALIBRATED_THRESHOLD, write_settings
@@ -56,6 +58,7 @@ def main() -> None:
         dynamic_axes={"image": {1: "height", 2: "width"}, **output_axes},
         dynamo=False,
     )
+    save_with_float16_kernels(arguments.output, arguments.output)
     thresholds = [UNCALIBRATED_THRESHOLD] * len(CATEGORY_NAMES)
     write_settings(arguments.output.with_suffix(".json"), thresholds, possible_class_names=[])
 

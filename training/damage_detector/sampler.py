@@ -18,17 +18,19 @@ RARE_SUBTYPE_WEIGHT = 2.0
 WEIGHT_BY_CATEGORY = {
     "longitudinal_joint": 1.7,
     "transverse_crack": 1.3,
-    "transverse_joint": 3.0,
+    "transverse_joint": 5.0,
     "faded_crosswalk": 1.7,
-    "patch": 1.7,
-    "sealed_crack": 3.0,
-    "edge_break": 3.0,
+    "patch": 2.5,
+    "sealed_crack": 7.0,
+    "edge_break": 4.0,
 }
 CACHED_IMAGE_SIDE = 448
 MAX_LOG_SCALE = 0.28
 MAX_LOG_STRETCH = 0.1
 MIN_VISIBLE_FRACTION = 0.25
 PADDING_VALUE = 114
+ROAD_TILE_PROBABILITY = 0.92
+PRIVACY_MASK_PROBABILITY = 0.35
 
 
 class Target(NamedTuple):
@@ -122,6 +124,8 @@ class CropSampler:
         labels = labels[(sizes.prod(1) > MIN_VISIBLE_FRACTION * full_areas) & (sizes.min(1) > 1)]
 
         pixels = self.jitter_colors(tile)
+        if self.random.random() < PRIVACY_MASK_PROBABILITY:
+            self.add_privacy_mask(pixels, labels)
         if self.random.random() < 0.5:
             pixels = cv2.flip(pixels, 1)
             labels[:, [0, 2]] = width - labels[:, [2, 0]]
@@ -130,16 +134,27 @@ class CropSampler:
     def draw_origin(
         self, labels: np.ndarray, scaled_size: np.ndarray, tile_size: np.ndarray
     ) -> np.ndarray:
-        """Positions a tile around a label, or on the road at the bottom, or now and then anywhere."""
+        """Positions most tiles around a label or, without labels, on the road at the bottom."""
         slack = scaled_size - tile_size
         origin = slack * self.random.random(2)
-        if self.random.random() < 0.92:
+        if self.random.random() < ROAD_TILE_PROBABILITY:
             origin[1] = slack[1] * self.random.uniform(0.7, 1.2)
             if len(labels):
                 label = labels[self.random.integers(len(labels))]
                 first_origin = label[2:4] - tile_size
                 origin = first_origin + (label[:2] - first_origin) * self.random.random(2)
         return origin.clip(np.minimum(slack, 0), np.maximum(slack, 0)).round().astype(int)
+
+    def add_privacy_mask(self, pixels: np.ndarray, labels: np.ndarray) -> None:
+        """Imitates the anonymizer's 3 x 3 mosaic, whose edges must not be taken for damage."""
+        tile_size = np.array(pixels.shape[1::-1])
+        size = (tile_size * self.random.uniform(0.1, 0.45, 2)).astype(int)
+        start = self.random.integers(tile_size - size + 1)
+        end = start + size
+        if not ((labels[:, :2] < end) & (labels[:, 2:4] > start)).all(1).any():
+            region = pixels[start[1] : end[1], start[0] : end[0]]
+            cells = cv2.resize(region, (3, 3), interpolation=cv2.INTER_AREA)
+            region[:] = cv2.resize(cells, size.tolist(), interpolation=cv2.INTER_NEAREST)
 
     def jitter_colors(self, pixels: np.ndarray) -> np.ndarray:
         """Varies saturation, white balance, contrast and brightness with one affine transform."""

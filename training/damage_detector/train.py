@@ -37,9 +37,9 @@ class Phase(NamedTuple):
 
 # Small crops come first because they cost less; the last phases run at the inference scale.
 PHASES = (
-    Phase(0.15, 256, 160, 0.5),
-    Phase(0.70, 320, 192, 0.5),
-    Phase(0.90, 384, 224, 0.4),
+    Phase(0.22, 256, 160, 0.5),
+    Phase(0.78, 320, 192, 0.5),
+    Phase(0.92, 384, 224, 0.4),
     Phase(1.00, 384, 256, 0.0),
 )
 

@@ -150,6 +150,7 @@ describe('the network map of 500 inspections', () => {
       );
       const { inspection } = buildSampleResults({
         id: `${orgId}-${index}`,
+        startedAt: Date.now() - index * 3_600_000,
         orgId,
         userId,
         route,

@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
       await tap('Work Orders');
       await tap('Export');
       await waitForText('GeoJSON');
-      await capture('export-orders', ['small']);
+      await capture('export-orders');
       await tap('Close');
 
       await control(phone => phone.setConnection('cellular'));

@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
 
       await tap('Export');
       await waitForText('GeoJSON');
-      await capture('export', ['small']);
+      await capture('export');
     },
   },
   {

@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCapturePositions } from '../../hooks/useResults';
 import type {
   MapCircle,
@@ -143,16 +143,19 @@ export function InspectionMap({
   }, [focusPosition]);
 
   // A rotation changes the area that the panel leaves to the map.
-  const { width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
   const refitMap = useEffectEvent(() =>
     focusPosition
       ? centerOn(focusPosition)
       : mapRef.current?.moveTo({ bounds }),
   );
-  useEffect(() => refitMap(), [windowWidth]);
+  useEffect(() => refitMap(), [width]);
 
   return (
-    <View style={styles.map}>
+    <View
+      style={styles.map}
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
+    >
       <ThemedMap
         ref={mapRef}
         accessibilityLabel={t('map.label')}

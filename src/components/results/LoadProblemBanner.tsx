@@ -15,12 +15,7 @@ export function LoadProblemBanner({
 }: LoadProblemBannerProps): ReactElement {
   const { t } = useTranslation(['results', 'common']);
   return status === 'offline' ? (
-    <Banner
-      tone="neutral"
-      icon="wifi"
-      title={t('load.offline')}
-      message={t(`load.${subject}Offline`)}
-    />
+    <Banner tone="neutral" icon="wifi" title={t(`load.${subject}Offline`)} />
   ) : (
     <Banner
       tone="error"

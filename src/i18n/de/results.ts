@@ -60,7 +60,7 @@ export const results: typeof english = {
     title: 'Straßenzustand',
     distance: 'Strecke',
     images: 'Bilder',
-    coverage: 'Abdeckung',
+    coverage: 'Erfasst',
     damage: 'Schäden',
     worstSegments: 'Schlechteste Abschnitte',
     tapHint: 'Oder auf die Strecke tippen',

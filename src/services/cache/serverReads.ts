@@ -33,27 +33,31 @@ export async function readFromServer<Result>(
   }
 }
 
-/** Runs `prefetch` each time that the app is opened on, or joins, one of `connections`, and retries it with backoff. */
+/** Runs `prefetch` when the app is opened online and when its connection changes, and retries it with backoff. */
 export function startPrefetch(
   context: CacheContext,
-  connections: readonly NetworkState['connection'][],
   prefetch: () => Promise<void>,
 ): Unsubscribe {
   const { platform, session } = context;
-  let isAllowed = false;
+  let usableConnection: NetworkState['connection'] = 'none';
   const task = createRetryingTask({
     clock: platform.clock,
     run: () => readFromServer(context, prefetch),
-    shouldRetry: () => isAllowed,
+    shouldRetry: () => usableConnection !== 'none',
   });
 
   function handleDeviceChange(): void {
-    const wasAllowed = isAllowed;
-    isAllowed =
+    const previousConnection = usableConnection;
+    const isActive =
       platform.lifecycle.getState().isForeground &&
-      connections.includes(platform.network.getState().connection) &&
       !session.store.getState().isExpired;
-    if (isAllowed && !wasAllowed) {
+    usableConnection = isActive
+      ? platform.network.getState().connection
+      : 'none';
+    if (
+      usableConnection !== 'none' &&
+      usableConnection !== previousConnection
+    ) {
       void task.requestRun();
     }
   }

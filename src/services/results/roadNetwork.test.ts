@@ -35,10 +35,10 @@ afterEach(() => jest.useRealTimers());
 
 function setUp(
   samples,
-  connection = 'cellular',
   platform = createFakePlatform({ clock: new VirtualClock(NOW_MS) }),
 ) {
-  platform.network.setState({ connection });
+  // The background keeps the prefetch from running.
+  platform.lifecycle.setState({ isForeground: false });
   const backend = new FakeResultsBackend(samples);
   return {
     backend,
@@ -90,12 +90,17 @@ test('older pages close the gap that more than 100 new inspections leave', async
   expect(listIds(network)).toHaveLength(150);
 });
 
-test('prefetches the pages of the last six months on Wi-Fi', async () => {
-  const { network } = setUp(DAILY_SAMPLES, 'wifi');
+test.each([
+  ['the pages of the last six months', 'wifi', 200],
+  ['only the latest page', 'cellular', 100],
+] as const)('prefetches %s on %s', async (_, connection, expectedCount) => {
+  const { network, platform } = setUp(DAILY_SAMPLES);
+  platform.network.setState({ connection });
 
+  platform.lifecycle.setState({ isForeground: true });
   await jest.runAllTimersAsync();
 
-  expect(listIds(network)).toHaveLength(200);
+  expect(listIds(network)).toHaveLength(expectedCount);
 });
 
 test('picks up the grades of an inspection that was still processing', async () => {
@@ -118,7 +123,7 @@ test('opens offline after a restart', async () => {
   const { network, platform } = setUp([buildSample(1)]);
   await runToCompletion(network.loadLatest());
 
-  const restarted = setUp([], 'none', platform.restartProcess());
+  const restarted = setUp([], platform.restartProcess());
 
   expect(listIds(restarted.network)).toEqual(['age-1']);
 });

@@ -151,7 +151,7 @@ export function createRoadNetwork(
     );
   }
 
-  /** A recording is usually offline, so its mini-map needs the coverage in advance. */
+  /** A recording can be offline, so its mini-map needs the coverage in advance. Older pages wait for Wi-Fi. */
   async function prefetchRecentCoverage(): Promise<void> {
     await enqueuePull(pullLatest);
     while (
@@ -167,6 +167,6 @@ export function createRoadNetwork(
     getState,
     loadLatest: () => enqueuePull(pullLatest),
     loadOlder: () => enqueuePull(pullOlder),
-    dispose: startPrefetch(context, ['wifi'], prefetchRecentCoverage),
+    dispose: startPrefetch(context, prefetchRecentCoverage),
   };
 }

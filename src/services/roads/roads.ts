@@ -68,6 +68,6 @@ export function createRoads(
       listRoadTileKeys(bounds)
         .flatMap(cache.getRoadLines)
         .filter(line => doBoundsIntersect(line.bounds, bounds)),
-    dispose: startPrefetch(context, ['wifi', 'cellular'], downloadRoads),
+    dispose: startPrefetch(context, downloadRoads),
   };
 }

@@ -43,6 +43,8 @@ const sample = buildSampleResults({
     ),
 });
 
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
 async function openUploads() {
   fireEvent.press(await screen.findByRole('tab', { name: 'Uploads' }));
 }
@@ -163,6 +165,19 @@ test('offers a retry when the new link fails too', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Try again' }),
+  ).toBeOnTheScreen();
+});
+
+test('says so when an expired link cannot be renewed', async () => {
+  const { mediaStore } = (await openDamage()).services;
+  jest.mocked(mediaStore.getPreviewUrl).mockRejectedValue(new Error('timeout'));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * 60_000);
+  fireEvent.press(screen.getByRole('radio', { name: /^Sealed crack/ }));
+
+  fireEvent(await findPreview(), 'error');
+
+  expect(
+    await screen.findByText('The image link has expired'),
   ).toBeOnTheScreen();
 });
 

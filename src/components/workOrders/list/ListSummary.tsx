@@ -58,6 +58,8 @@ function SyncStatusButton(): ReactElement {
       <Typography
         variant="caption"
         color={hasFailed ? 'warning' : 'onSurfaceVariant'}
+        align="right"
+        style={styles.text}
       >
         {getStatusText()}
       </Typography>
@@ -133,9 +135,8 @@ export function ListSummary({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
   },
@@ -144,7 +145,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.target,
-    maxWidth: '100%',
+    flexShrink: 1,
+    paddingVertical: spacing.sm,
   },
   text: { flexShrink: 1 },
 });

@@ -11,7 +11,6 @@ const LAZY_PACKAGE_NAMES = [
   'onnxruntime-node',
   'sharp',
   'soundswallower',
-  'wavefile',
 ];
 
 const models = defineModelResources(path.join(__dirname, '../models'));

@@ -72,7 +72,7 @@ export const scenarios: Scenario[] = [
         phone.platform.permissions.setStatus('microphone', 'blocked'),
       );
       await tap('Record a voice note');
-      await scrollTo('Microphone access is off');
+      await scrollTo('Microphone is off');
       await capture('editor-microphone-denied');
 
       await tap('Save');
@@ -112,7 +112,7 @@ export const scenarios: Scenario[] = [
         phone.clock.isPaused = false;
       });
       await tap('Stop');
-      await waitForText('2 damages marked');
+      await waitForText('2 spots marked');
       await capture('review-offer', ['small']);
       await tap('Review');
       await waitForText('Finish review');

@@ -151,5 +151,5 @@ test('a finished review is not offered again', async () => {
   await pressButton('Finish review');
 
   await screen.findByRole('tab', { name: 'Uploads' });
-  expect(screen.queryByText('1 damage marked')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });

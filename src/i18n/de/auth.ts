@@ -12,7 +12,7 @@ export const auth: typeof english = {
     message:
       'Ihre Anmeldung ist abgelaufen. Nicht gesendete Bilder und Aufträge sind auf diesem Telefon sicher.',
   },
-  checkEmail: 'Prüfen Sie Ihre E-Mails',
+  checkEmail: 'Postfach prüfen',
   codeSentTo: 'Geben Sie den 6-stelligen Code ein. Er ging an',
   code: '6-stelliger Code',
   signIn: 'Anmelden',

@@ -82,7 +82,7 @@ export const handsFree: typeof english = {
   },
   problems: {
     microphoneDenied: {
-      title: 'Mikrofonzugriff ist aus',
+      title: 'Mikrofon ist aus',
       message: 'Erlauben Sie ihn, um zu diktieren. Tippen geht weiterhin.',
     },
     hasAudio: {

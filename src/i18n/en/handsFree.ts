@@ -79,7 +79,7 @@ export const handsFree = {
   },
   problems: {
     microphoneDenied: {
-      title: 'Microphone access is off',
+      title: 'Microphone is off',
       message: 'Allow it to dictate. You can still type.',
     },
     hasAudio: {
@@ -94,8 +94,8 @@ export const handsFree = {
     },
   },
   review: {
-    banner_one: '{{count}} damage marked',
-    banner_other: '{{count}} damages marked',
+    banner_one: '{{count}} spot marked',
+    banner_other: '{{count}} spots marked',
     bannerMessage: 'Add details while you remember.',
     open: 'Review',
     title: 'Marked damage',

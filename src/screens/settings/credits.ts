@@ -18,7 +18,7 @@ export const DATA_CREDITS = [
   {
     name: 'SoundSwallower',
     purpose: 'speech',
-    notice: 'ReadAlong Studio, CMU Sphinx · MIT, BSD-2-Clause',
+    notice: 'David Huggins-Daines, CMU · MIT, BSD',
   },
 ] as const;
 

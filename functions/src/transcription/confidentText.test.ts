@@ -9,7 +9,7 @@ function buildPhrase(phrase, costPerS = 0.3) {
   }));
 }
 
-const UNKNOWN = { text: null, continuesPhrase: false, durationS: 1, cost: 0 };
+const UNKNOWN = { text: null, continuesPhrase: false, durationS: 0.5, cost: 0 };
 
 test('writes each utterance as a sentence', () => {
   const utterances = [
@@ -37,6 +37,11 @@ test('keeps a long phrase at a cost that rules out a single word', () => {
     ...buildPhrase('tunnel', 0.5),
   ];
   expect(formatConfidentText([words])).toBe('Near the bus stop …');
+});
+
+test('drops an utterance that is mostly unknown speech', () => {
+  const words = [...buildPhrase('cold tunnel'), UNKNOWN, UNKNOWN, UNKNOWN];
+  expect(formatConfidentText([words])).toBe('');
 });
 
 test('is empty without a confident word', () => {

@@ -14,6 +14,8 @@ export interface DecodedWord {
  */
 const MAX_COSTS_PER_S = [0.36, 0.44, 0.46, 0.55];
 const MIN_PHRASE_DURATION_S = 0.45;
+/** In an utterance that is mostly not understood, the remaining phrases are often chance matches. */
+const MIN_CONFIDENT_FRACTION = 0.5;
 
 function splitIntoPhrases(words: readonly DecodedWord[]): DecodedWord[][] {
   const phrases: DecodedWord[][] = [];
@@ -45,7 +47,18 @@ function isConfident(phrase: readonly DecodedWord[]): boolean {
 }
 
 function formatSentence(words: readonly DecodedWord[]): string {
-  return splitIntoPhrases(words)
+  const phrases = splitIntoPhrases(words);
+  const confidentDurationS = sumField(
+    phrases.filter(isConfident).flat(),
+    'durationS',
+  );
+  if (
+    confidentDurationS <
+    MIN_CONFIDENT_FRACTION * sumField(words, 'durationS')
+  ) {
+    return '…';
+  }
+  return phrases
     .map(phrase =>
       isConfident(phrase) ? phrase.map(({ text }) => text).join(' ') : '…',
     )

@@ -70,7 +70,7 @@ function assertWithinLimits({ fmt, data }: WavChunks): void {
 export function decodeWav(file: Uint8Array): Float32Array {
   const wav = parseChunks(file);
   assertWithinLimits(wav);
-  const { audioFormat, bitsPerSample, numChannels, sampleRate } = wav.fmt;
+  const { bitsPerSample, numChannels, sampleRate } = wav.fmt;
   if (sampleRate !== SAMPLE_RATE_HZ) {
     wav.toSampleRate(SAMPLE_RATE_HZ);
   }

@@ -31,6 +31,7 @@ test.each([
     [700, 700, 60, 40],
   ],
   ['a lane that faintly resembles a car', 'vehicle', 0.3, [500, 420, 600, 400]],
+  ['a road that fills the frame', 'vehicle', 0.6, [0, 100, 1600, 900]],
   ['the bonnet', 'vehicle', 0.6, [100, 850, 1200, 150]],
 ])('does not mask %s', (_, kind, confidence, box) => {
   expect(

@@ -66,13 +66,16 @@ export function estimateHorizon(
   return median ? median.box.y / height : DEFAULT_HORIZON;
 }
 
-/** The survey vehicle's bonnet, alone or together with the road, looks like a car. */
+/**
+ * The survey vehicle's bonnet, alone or together with the road, looks like a car. If a real
+ * vehicle fills the frame, its plate and its occupants are large enough for their own masks.
+ */
 function isOwnBonnet(box: PixelBox, { width, height }: ImageSize): boolean {
   const isLowAndFlat =
-    box.y > 0.55 * height &&
+    box.y > DEFAULT_HORIZON * height &&
     box.width > 0.25 * width &&
     box.width > 1.8 * box.height;
-  const spansFrame = box.y > 0.25 * height && box.width > 0.8 * width;
+  const spansFrame = box.width > 0.8 * width;
   return box.y + box.height > 0.9 * height && (isLowAndFlat || spansFrame);
 }
 

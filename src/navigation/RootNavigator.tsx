@@ -31,7 +31,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Recording"
           component={RecordingScreen}
-          options={{ animation: 'fade' }}
+          // `all` overrides Android's rotation lock, under which snapshots would be sideways.
+          options={{ animation: 'fade', orientation: 'all' }}
         />
       )}
       {isSignInRequired && (

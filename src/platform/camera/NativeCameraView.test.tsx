@@ -13,6 +13,7 @@ import {
   renderAsync,
   screen,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createNativeLifecycle } from '../lifecycle/nativeLifecycle';
 import { createNativeViews } from '../nativeViews';
 
@@ -88,24 +89,58 @@ test('withdraws the camera in the background', async () => {
   expect(onCameraChange).toHaveBeenLastCalledWith(null);
 });
 
-test('withdraws the camera and reports a session error', async () => {
+test('withdraws the camera after a session error', async () => {
+  await startCamera('android');
+  act(() => emitCameraEvent('error', new Error('camera is disabled')));
+  expect(onCameraChange).toHaveBeenLastCalledWith(null);
+});
+
+test('reports a session error', async () => {
   const error = new Error('camera is disabled');
   await startCamera('android');
   act(() => emitCameraEvent('error', error));
-  expect(onCameraChange).toHaveBeenLastCalledWith(null);
   expect(onError).toHaveBeenCalledWith(error);
 });
 
 test('locks the focus on the road without an automatic reset', async () => {
   const camera = await startCamera('android');
-  fireEvent(screen.root, 'layout', {
-    nativeEvent: { layout: { width: 400, height: 300 } },
-  });
+  fireEvent(
+    screen.getByTestId('camera-preview').findByProps({ device: 'back' }),
+    'layout',
+    {
+      nativeEvent: { layout: { width: 400, height: 300 } },
+    },
+  );
   await camera.lockFocus();
   expect(cameraController.focusTo).toHaveBeenCalledWith(
     { x: 200, y: 180 },
     { modes: ['AF'], adaptiveness: 'locked', autoResetAfter: null },
   );
+});
+
+test.each([
+  ['portrait', { width: 400, height: 800 }, { width: 360, height: 640 }],
+  ['landscape', { width: 800, height: 400 }, { width: 640, height: 360 }],
+])(
+  'lays the %s preview out at the pixel size of a photo',
+  async (_, windowSize, expectedSize) => {
+    Dimensions.set({ window: { ...windowSize, scale: 3, fontScale: 1 } });
+    await renderCamera('android');
+    expect(screen.getByTestId('camera-preview')).toHaveStyle(expectedSize);
+  },
+);
+
+test('scales the preview to cover its frame', async () => {
+  Dimensions.set({
+    window: { width: 800, height: 400, scale: 3, fontScale: 1 },
+  });
+  await renderCamera('android');
+  fireEvent(screen.root, 'layout', {
+    nativeEvent: { layout: { width: 180, height: 180 } },
+  });
+  expect(screen.getByTestId('camera-preview')).toHaveStyle({
+    transform: [{ scale: 0.5 }],
+  });
 });
 
 test('frees the bitmap of a snapshot that cannot be saved', async () => {

@@ -5,16 +5,16 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   Camera as VisionCamera,
-  CommonResolutions,
   usePhotoOutput,
   type CameraRef,
 } from 'react-native-vision-camera';
 import { JPEG_QUALITY_PERCENT } from '../photos/nativeImageEncoder';
 import type { Camera, CameraViewProps } from './camera';
 import { createNativeCamera } from './nativeCamera';
+import { IMAGE_RESOLUTION, NativePreviewFrame } from './NativePreviewFrame';
 
 export function NativeCameraView({
   isActive,
@@ -28,7 +28,7 @@ export function NativeCameraView({
   const [isInterrupted, setIsInterrupted] = useState(false);
   // The defaults are 12 megapixels, and HEIC on iOS.
   const photoOutput = usePhotoOutput({
-    targetResolution: CommonResolutions.FHD_16_9,
+    targetResolution: IMAGE_RESOLUTION,
     containerFormat: 'jpeg',
     quality: JPEG_QUALITY_PERCENT / 100,
     // On Android `balanced` is minimum latency; `speed` is zero shutter lag, which fails on some phones.
@@ -62,12 +62,7 @@ export function NativeCameraView({
   }, [isRunning, photoOutput]);
 
   return (
-    <View
-      style={[styles.frame, style]}
-      onLayout={event => {
-        viewSizeRef.current = event.nativeEvent.layout;
-      }}
-    >
+    <NativePreviewFrame style={style}>
       <VisionCamera
         ref={viewRef}
         style={StyleSheet.absoluteFill}
@@ -77,6 +72,9 @@ export function NativeCameraView({
         resizeMode="cover"
         // Android's default SurfaceView ignores rounded corners and screen transitions.
         implementationMode="compatible"
+        onLayout={event => {
+          viewSizeRef.current = event.nativeEvent.layout;
+        }}
         onStarted={() => {
           setIsStarted(true);
           setIsInterrupted(false);
@@ -89,8 +87,6 @@ export function NativeCameraView({
           onError?.(error);
         }}
       />
-    </View>
+    </NativePreviewFrame>
   );
 }
-
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

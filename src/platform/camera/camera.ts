@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface Camera {
   /** Takes one 1920x1080 JPEG and resolves to its temporary path. Only one call may be in flight. */
   takePhoto(): Promise<string>;
-  /** Saves the preview at the size and crop of its view, which is faster than a photo. Null on iOS. */
+  /** Saves the current preview frame at the size of a photo, which is faster than `takePhoto`. Null on iOS. */
   takeSnapshot: (() => Promise<string>) | null;
   /** Locks the focus on the road, so that it does not move to the windshield. */
   lockFocus(): Promise<void>;

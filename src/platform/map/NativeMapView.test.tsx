@@ -2,7 +2,7 @@ import { setPlatform } from '../../../__tests__/nativeModules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
-import LibraryMapView, { MapMarker } from 'react-native-maps';
+import LibraryMapView, { MapMarker, MapPolyline } from 'react-native-maps';
 import { createNativeViews } from '../nativeViews';
 import { MAP_PALETTES } from './mapPalette';
 
@@ -22,7 +22,7 @@ jest.useFakeTimers();
 function renderMap(props = {}, os = 'android', hasGoogleMapsKey = true) {
   setPlatform(os);
   const { MapView } = createNativeViews({ device: { os } }, hasGoogleMapsKey);
-  render(
+  const buildMap = changedProps => (
     <MapView
       initialTarget={{ center: CENTER, zoom: 15 }}
       mapStyle="standard"
@@ -30,11 +30,14 @@ function renderMap(props = {}, os = 'android', hasGoogleMapsKey = true) {
       accessibilityLabel="Map"
       unavailableContent={<Text>No map</Text>}
       {...props}
-    />,
+      {...changedProps}
+    />
   );
+  render(buildMap());
   fireEvent(screen.root, 'layout', {
     nativeEvent: { layout: { width: 512, height: 600 } },
   });
+  return { updateMap: changedProps => screen.rerender(buildMap(changedProps)) };
 }
 
 function emitMapEvent(name, nativeEvent = {}) {
@@ -93,6 +96,17 @@ test('reports the position of a map press', () => {
   renderMap({ onPress });
   emitMapEvent('press', { coordinate: COORDINATE });
   expect(onPress).toHaveBeenCalledWith(CENTER);
+});
+
+test('adds a line to Apple Maps again when another is inserted beneath it', () => {
+  const topLine = { id: 'top', positions: [CENTER], color: 'red', width: 5 };
+  const { updateMap } = renderMap({ lines: [topLine] }, 'ios');
+  emitMapEvent('mapReady');
+  const firstInstance = screen.UNSAFE_getByType(MapPolyline).instance;
+  updateMap({ lines: [{ ...topLine, id: 'bottom' }, topLine] });
+  expect(screen.UNSAFE_getAllByType(MapPolyline)[1].instance).not.toBe(
+    firstInstance,
+  );
 });
 
 test('stops rasterizing a marker once it is drawn', () => {

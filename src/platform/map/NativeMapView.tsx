@@ -1,4 +1,5 @@
 import {
+  Fragment,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -6,9 +7,9 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView from 'react-native-maps';
-import type { MapTarget, MapViewProps } from './map';
+import type { MapLine, MapTarget, MapViewProps } from './map';
 import { getMapAppearance } from './nativeMapAppearance';
 import { toPosition, toRegion, toViewport } from './nativeMapGeometry';
 import {
@@ -19,6 +20,18 @@ import {
 import { computeViewport, type MapSize } from './viewport';
 
 const MOVE_DURATION_MS = 350;
+
+/**
+ * Apple Maps ignores an overlay's `zIndex` and draws each added or changed one on top, so there all
+ * overlays are remounted in order when the lines change.
+ */
+function buildOverlayKey(lines: readonly MapLine[]): string | undefined {
+  return Platform.OS === 'ios'
+    ? lines
+        .map(line => [line.id, line.positions.length, line.color, line.width])
+        .join()
+    : undefined;
+}
 
 interface MeasuredMapProps extends Omit<MapViewProps, 'ref' | 'style'> {
   size: MapSize;
@@ -97,16 +110,18 @@ function MeasuredMap({
         }
       }}
     >
-      {lines.map((line, index) => (
-        <NativeMapLine key={line.id} line={line} zIndex={index} />
-      ))}
-      {circles.map(circle => (
-        <NativeMapCircle
-          key={circle.id}
-          circle={circle}
-          zIndex={lines.length}
-        />
-      ))}
+      <Fragment key={buildOverlayKey(lines)}>
+        {lines.map((line, index) => (
+          <NativeMapLine key={line.id} line={line} zIndex={index} />
+        ))}
+        {circles.map(circle => (
+          <NativeMapCircle
+            key={circle.id}
+            circle={circle}
+            zIndex={lines.length}
+          />
+        ))}
+      </Fragment>
       {markers.map((marker, index) => (
         <NativeMapMarker key={marker.id} marker={marker} zIndex={index} />
       ))}

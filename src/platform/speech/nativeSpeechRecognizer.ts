@@ -3,6 +3,7 @@ import Voice, {
   type SpeechResultsEvent,
 } from '@react-native-voice/voice';
 import { Platform } from 'react-native';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { Clock } from '../clock/clock';
 import type { RecognitionHandlers, SpeechRecognizer } from './speechRecognizer';
 
@@ -21,14 +22,8 @@ export function createNativeSpeechRecognizer(clock: Clock): SpeechRecognizer {
     : IOS_SILENCE_PATTERN;
   let handlers: RecognitionHandlers | null = null;
   /** `Voice.destroy` removes the event listeners when it completes, so `Voice.start` must wait for it. */
-  let lastCall: Promise<unknown> = Promise.resolve();
+  const enqueueCall = createSerialQueue();
   let finalResult: Promise<void> | null = null;
-
-  function enqueueCall(call: () => Promise<unknown>): Promise<unknown> {
-    const result = lastCall.then(call);
-    lastCall = result.catch(() => {});
-    return result;
-  }
 
   function closeUtterance(): RecognitionHandlers | null {
     const closedHandlers = handlers;
@@ -89,8 +84,8 @@ export function createNativeSpeechRecognizer(clock: Clock): SpeechRecognizer {
       finalResult ??= requestFinalResult(handlers);
       await finalResult;
     }
-    // The microphone is free for the AudioRecorder only after `Voice.destroy`.
-    await lastCall;
+    // The microphone is free for the AudioRecorder only after the queued `Voice.destroy`.
+    await enqueueCall(async () => {});
   }
 
   return {

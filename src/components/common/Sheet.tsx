@@ -15,8 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
-import { createStyleHook, radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { RoundButton } from './RoundButton';
+import { SheetBackground, SheetHandle } from './SheetSurface';
 import { Typography } from './Typography';
 
 export interface SheetProps {
@@ -48,11 +49,11 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
   useBackButton(isVisible, onClose);
 
   // An open BottomSheetModal reads a shared value during render when `topInset` changes.
@@ -68,18 +69,31 @@ export function Sheet({
     const modal = modalRef;
     Keyboard.dismiss();
     modal.current?.present();
-    return () => modal.current?.dismiss();
+    isPresentedRef.current = true;
+    return () => {
+      // After `dismiss` on a sheet that the user has swiped down, the library ignores `present`.
+      if (isPresentedRef.current) {
+        modal.current?.dismiss();
+      }
+    };
   }, [isVisible]);
+
+  function handleDismiss(): void {
+    isPresentedRef.current = false;
+    if (isVisible) {
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
       topInset={topInset + spacing.sm}
-      onDismiss={isVisible ? onClose : undefined}
+      onDismiss={handleDismiss}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{
         marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
       }}
@@ -113,22 +127,13 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    background: {
-      borderRadius: 0,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      backgroundColor: colors.surface,
-    },
-    handle: { width: 40, backgroundColor: colors.outline },
-    content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      marginBottom: spacing.xs,
-    },
-    titles: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  titles: { flex: 1 },
+});

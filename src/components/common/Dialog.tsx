@@ -46,6 +46,7 @@ export function Dialog({
         style={styles.scrim}
         contentContainerStyle={styles.scrollContent}
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
       >
         <Card style={styles.dialog}>
           <ToneIcon name={icon} tone={tone} size={56} />

@@ -1,4 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -6,6 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { createStyleHook, sizes, spacing } from '../../theme';
 
 interface ScreenProps {
@@ -14,7 +20,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a map, camera or list, which fills the screen and applies the bottom inset itself. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -23,11 +29,14 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
-  scrollRef,
+  scrollRef: providedScrollRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollRef = providedScrollRef ?? defaultScrollRef;
+  const revealProps = useRevealFocusedInput(scrollRef);
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
     <KeyboardAvoidingView
@@ -45,6 +54,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          {...revealProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

@@ -26,7 +26,7 @@ jest.mock('firebase/firestore', () => {
 });
 
 /** Covers the cold start of a function and of the models. */
-const SERVER_TIMEOUT = { timeout: 180_000 };
+const SERVER_TIMEOUT = { timeout: 180_000, interval: 500 };
 /** Positions on the generated road with cracks or potholes close ahead. */
 const DAMAGED_FRAME_POSITIONS_M = [84, 104, 124, 144, 148];
 

@@ -83,6 +83,7 @@ export const scenarios: Scenario[] = [
 
       await tap('Create work order');
       await waitForText('Save');
+      await page.locator('img:visible').first().waitFor();
       await capture('prefilled-order');
     },
   },
@@ -144,7 +145,7 @@ export const scenarios: Scenario[] = [
       await waitForText('Open work order');
       await capture('possible-damage-with-order');
 
-      await tap('Report a visible face or plate');
+      await tap('Report a face or plate');
       await capture('report', ['small']);
       await tap('Withdraw image');
       await waitForText('No image available');

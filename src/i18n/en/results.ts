@@ -132,7 +132,7 @@ export const results = {
     },
   },
   report: {
-    action: 'Report a visible face or plate',
+    action: 'Report a face or plate',
     title: 'Withdraw this image?',
     message:
       'If a face or a number plate can be recognized, withdraw the image. It is deleted for everyone, also from work orders, and cannot be restored. The grades stay.',

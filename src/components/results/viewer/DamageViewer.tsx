@@ -2,7 +2,12 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBackButton } from '../../../hooks/useBackButton';
@@ -21,6 +26,19 @@ import { useImageTitles } from './useImageTitles';
 import type { ViewedImage } from './useViewedImage';
 import { WorkOrderButton } from './WorkOrderButton';
 
+const MAX_IMAGE_HEIGHT = 240;
+/** In landscape, the header and the buttons take the rest. */
+const MAX_IMAGE_HEIGHT_FRACTION = 0.4;
+
+/** The height of a 16:9 image at the panel's width, as far as it fits. */
+function computeImageHeight({ width, height }: ScaledSize): number {
+  return Math.min(
+    ((width - 2 * spacing.lg) * 9) / 16,
+    height * MAX_IMAGE_HEIGHT_FRACTION,
+    MAX_IMAGE_HEIGHT,
+  );
+}
+
 interface DamageViewerProps {
   image: ViewedImage;
   onSelect(selection: ImageSelection): void;
@@ -35,6 +53,7 @@ export function DamageViewer({
 }: DamageViewerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['results', 'common']);
+  const imageHeight = computeImageHeight(useWindowDimensions());
   const insets = useSafeAreaInsets();
   const { title, subtitle } = useImageTitles(image);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -82,7 +101,7 @@ export function DamageViewer({
       </View>
       <BottomSheetScrollView>
         <View style={styles.content}>
-          <View style={styles.frame}>
+          <View style={[styles.frame, { height: imageHeight }]}>
             <SurveyImage
               image={image}
               overlay={boxes}
@@ -160,8 +179,6 @@ const useStyles = createStyleHook(colors =>
     content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
     frame: {
       width: '100%',
-      maxHeight: 240,
-      aspectRatio: 16 / 9,
       borderRadius: radii.card,
       overflow: 'hidden',
       backgroundColor: colors.surfaceInset,

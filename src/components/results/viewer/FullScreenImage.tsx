@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../../hooks/useLayout';
 import type { ImageSelection } from '../../../services/results/imageSelection';
 import {
   darkColors,
@@ -37,6 +38,8 @@ export function FullScreenImage({
   const insets = useSafeAreaInsets();
   const { title, subtitle } = useImageTitles(image);
   const [areBoxesVisible, setAreBoxesVisible] = useState(true);
+  const { isLandscape } = useLayout();
+  const reportAction = <View style={styles.action}>{reportButton}</View>;
 
   function handleSwipe(step: 1 | -1): void {
     const target = step === 1 ? image.next : image.previous;
@@ -89,6 +92,8 @@ export function FullScreenImage({
                   {subtitle}
                 </Typography>
               </View>
+              {/* In landscape, the bottom bar lies over the road. */}
+              {isLandscape && reportAction}
               <RoundButton
                 icon="vector-square"
                 variant={areBoxesVisible ? 'primary' : 'surface'}
@@ -106,7 +111,7 @@ export function FullScreenImage({
                 direction="previous"
                 onSelect={onSelect}
               />
-              <View style={styles.action}>{reportButton}</View>
+              {!isLandscape && reportAction}
               <StepButton image={image} direction="next" onSelect={onSelect} />
             </View>
           </View>
@@ -133,6 +138,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   action: {
+    paddingHorizontal: spacing.sm,
     flexShrink: 1,
     borderRadius: radii.full,
     backgroundColor: darkColors.overlay,

@@ -221,7 +221,7 @@ test('creates a work order from the selected damage and then links to it', async
 test('a reported image is withdrawn', async () => {
   const { mediaStore } = (await openDamage()).services;
 
-  await pressButton('Report a visible face or plate');
+  await pressButton('Report a face or plate');
   await pressButton('Withdraw image');
 
   expect(await screen.findByText('No image available')).toBeOnTheScreen();
@@ -235,7 +235,7 @@ test('says so when the withdrawal fails', async () => {
   const { mediaStore } = (await openDamage()).services;
   jest.mocked(mediaStore.remove).mockRejectedValue(new Error('timeout'));
 
-  await pressButton('Report a visible face or plate');
+  await pressButton('Report a face or plate');
   await pressButton('Withdraw image');
 
   expect(

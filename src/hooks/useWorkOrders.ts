@@ -9,15 +9,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { computeRetryDelayMs } from '../services/upload/retry';
 import {
   createEntrySearch,
   type EntrySearch,
 } from '../services/workOrders/entrySearch';
 import type { WorkOrderEntry } from '../services/workOrders/workOrderRepository';
 import { useUserServices } from './useServices';
-
-const EVENT_POLL_INTERVAL_MS = 3000;
-const MAX_EVENT_POLL_COUNT = 5;
 
 export function useWorkOrderEntry(id: string): WorkOrderEntry | undefined {
   const { workOrders } = useUserServices();
@@ -67,7 +65,7 @@ export function useMemberName(userId: string | null): string {
   return isOwnId ? t('members.you') : (name ?? t('members.unknown'));
 }
 
-/** Newest first. The server records an event shortly after its write, so a missing one is polled for. */
+/** Newest first. The server records an event shortly after its write, so a missing one is polled for with backoff. */
 export function useWorkOrderEvents({
   id,
   version,
@@ -79,8 +77,7 @@ export function useWorkOrderEvents({
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) =>
       (state.data?.[0]?.version ?? 0) < version &&
-      state.dataUpdateCount + state.errorUpdateCount < MAX_EVENT_POLL_COUNT &&
-      EVENT_POLL_INTERVAL_MS,
+      computeRetryDelayMs(state.dataUpdateCount + state.errorUpdateCount),
   });
 }
 

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout';
 import type {
   MapHandle,
   MapMarker,
@@ -52,6 +53,7 @@ export function WorkOrderMap({
 }: WorkOrderViewProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const getCountOptions = useOrderCountOptions();
+  const { isLandscape } = useLayout();
   const mapRef = useRef<MapHandle>(null);
   const [initialTarget] = useState(
     () =>
@@ -136,7 +138,7 @@ export function WorkOrderMap({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.fill}>
       <ThemedMap
         ref={mapRef}
         accessibilityLabel={t('map.label')}
@@ -148,7 +150,7 @@ export function WorkOrderMap({
         ]}
         onPress={() => setSelectedId(null)}
         onViewportChange={setViewport}
-        style={styles.map}
+        style={styles.fill}
       />
       <View style={styles.controls}>
         <RoundButton
@@ -164,27 +166,29 @@ export function WorkOrderMap({
           />
         )}
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <CreateButton style={styles.createButton} />
-        {selectedEntry && (
-          <WorkOrderRow
-            entry={selectedEntry}
-            origin={position}
-            onPress={onOpen}
-          />
-        )}
-        {!selectedEntry && (
-          <ScrollView
-            style={styles.notices}
-            contentContainerStyle={styles.noticeList}
-            alwaysBounceVertical={false}
-          >
-            {notices}
-            {entries.length === 0 && (
-              <Banner {...placeholder} message={undefined} />
-            )}
-          </ScrollView>
-        )}
+        <View style={isLandscape && styles.fill}>
+          {selectedEntry && (
+            <WorkOrderRow
+              entry={selectedEntry}
+              origin={position}
+              onPress={onOpen}
+            />
+          )}
+          {!selectedEntry && (
+            <ScrollView
+              style={styles.notices}
+              contentContainerStyle={styles.noticeList}
+              alwaysBounceVertical={false}
+            >
+              {notices}
+              {entries.length === 0 && (
+                <Banner {...placeholder} message={undefined} />
+              )}
+            </ScrollView>
+          )}
+        </View>
       </View>
       <OrdersAtPointSheet
         entries={entriesAtPoint}
@@ -197,8 +201,7 @@ export function WorkOrderMap({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  map: { flex: 1 },
+  fill: { flex: 1 },
   controls: {
     position: 'absolute',
     top: spacing.md,
@@ -216,6 +219,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
+  landscapeFooter: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
   notices: { maxHeight: 160, borderRadius: radii.inset },
   noticeList: { gap: 6 },
   createButton: { alignSelf: 'flex-end' },

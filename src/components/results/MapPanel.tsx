@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { createStyleHook, radii } from '../../theme';
+import { SheetBackground, SheetHandle } from '../common';
 
 interface MapPanelProps {
   /** Heights in ascending order; the panel opens at the first. */
@@ -17,7 +17,6 @@ export function MapPanel({
   onClose,
   children,
 }: MapPanelProps): ReactElement {
-  const styles = useStyles();
   return (
     <BottomSheet
       accessible={false}
@@ -26,22 +25,14 @@ export function MapPanel({
       enablePanDownToClose={onClose !== undefined}
       onClose={onClose}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       {children}
     </BottomSheet>
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    background: {
-      borderRadius: 0,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      backgroundColor: colors.surface,
-      boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.14)',
-    },
-    handle: { width: 40, backgroundColor: colors.outline },
-  }),
-);
+const styles = StyleSheet.create({
+  background: { boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.14)' },
+});

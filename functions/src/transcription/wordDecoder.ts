@@ -45,6 +45,17 @@ function getAcousticModelDirectory(): string {
   );
 }
 
+/** The decoder crashes, without a message, on a grammar word that its dictionary lacks. */
+function assertPronounceable(words: string[], entries: string[][]): void {
+  const knownWords = new Set(entries.map(([word]) => word));
+  const missingWords = words.filter(word => !knownWords.has(word));
+  if (missingWords.length > 0) {
+    throw new Error(
+      `speech-pronunciations-en.txt lacks the corpus words: ${missingWords.join(', ')}`,
+    );
+  }
+}
+
 async function buildLanguageModel(
   counts: BigramCounts,
   modelDirectory: string,
@@ -58,6 +69,7 @@ async function buildLanguageModel(
     .filter(([word]) =>
       counts.wordCounts.has(word.replace(VARIANT_SUFFIX, '')),
     );
+  assertPronounceable([...counts.wordCounts.keys()], entries);
   const phones = new Set(entries.flatMap(entry => entry.slice(1)));
   const phoneEntries = [...phones].map(phone => [
     PHONE_WORD_PREFIX + phone,

@@ -46,13 +46,13 @@ export const scenarios: Scenario[] = [
       await tap('Show all orders');
 
       await tap('Map');
-      await tap(/^Ditch overflows, /);
+      await tap(/^Frost damage on the hill, /);
       await capture('map', ['small', 'landscape']);
 
       await tap('Search');
       await fill('Search work orders', 'blocked drain');
       await context.page
-        .getByLabel(/^Ditch overflows, /)
+        .getByLabel(/^Frost damage on the hill, /)
         .first()
         .waitFor({ state: 'detached' });
       await tap(/^2 orders, highest priority/);

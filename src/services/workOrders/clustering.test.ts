@@ -77,6 +77,18 @@ test('no two markers overlap', () => {
   );
 });
 
+test('the markers do not depend on the sequence of the orders', () => {
+  const listMarkers = orders =>
+    clusterOrders(orders).map(cluster => [
+      cluster.position,
+      cluster.entries.length,
+    ]);
+
+  expect(listMarkers([...CITY_ORDERS].reverse())).toEqual(
+    listMarkers(CITY_ORDERS),
+  );
+});
+
 test('a cluster takes its highest priority', () => {
   const orders = (['low', 'urgent', 'high'] as const).map(priority =>
     buildWorkOrder({ priority }),

@@ -30,7 +30,10 @@ export interface Cluster {
 export interface ClusterPoint {
   x: number;
   y: number;
-  /** Rises with priority; every unfinished order ranks above every done one. */
+  /**
+   * Rises with priority; every unfinished order ranks above every done one. Its fraction breaks
+   * ties by position, so that clusters do not depend on the sequence in which orders arrived.
+   */
   rank: number;
   entry: WorkOrderEntry;
 }
@@ -55,7 +58,7 @@ export function projectEntries(
       const rank =
         getPriorityRank(order.priority) +
         (order.status === 'done' ? 0 : PRIORITY_COUNT);
-      return { x, y, rank, entry };
+      return { x, y, rank: rank + (x + y) / 4, entry };
     });
 }
 

@@ -156,12 +156,16 @@ describe('without faults', () => {
     ).toBe('anonymized raw image 1');
   });
 
-  test('writes the segment grades and the summary', async () => {
+  test('writes the segment grades', async () => {
     await runAllTasks();
     const chunk = await firestore
       .doc(`inspections/${inspection.id}/segmentChunks/0`)
       .get();
     expect(chunk.get('segments')[0].grade).toBeGreaterThan(1);
+  });
+
+  test('writes the summary', async () => {
+    await runAllTasks();
     expect((await readInspection(admin, inspection)).summary).toMatchObject({
       previewCount: 5,
       ratingCount: 5,

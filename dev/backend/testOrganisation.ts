@@ -1,7 +1,10 @@
 import type { Organisation, Profile, Role } from '@kerbline/contract';
 import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import type { UserDocument } from '../../functions/src/auth/users';
+import {
+  buildProfile,
+  type UserDocument,
+} from '../../functions/src/auth/users';
 
 export interface TestOrganisation {
   orgId: string;
@@ -31,26 +34,16 @@ export async function createTestOrganisation(
     displayName: string,
     role: Role,
   ): Profile {
-    const userId = randomUUID();
-    const email = `${mailbox}@${orgId}.test`;
     const user: UserDocument = {
-      id: userId,
+      id: randomUUID(),
       orgId,
-      email,
+      email: `${mailbox}@${orgId}.test`,
       displayName,
       role,
       isDisabled: false,
     };
-    batch.create(firestore.doc(`users/${userId}`), user);
-    return {
-      userId,
-      email,
-      displayName,
-      role,
-      orgId,
-      organisationName: organisation.name,
-      organisationKind: organisation.kind,
-    };
+    batch.create(firestore.doc(`users/${user.id}`), user);
+    return buildProfile(user, organisation);
   }
 
   const owner = addMember('owner', 'Olivia Owens', 'field');

@@ -1,4 +1,9 @@
-import { emailSchema, userSchema } from '@kerbline/contract';
+import {
+  emailSchema,
+  userSchema,
+  type Organisation,
+  type Profile,
+} from '@kerbline/contract';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
@@ -20,4 +25,19 @@ export async function findUserByEmail(
   return snapshot.empty
     ? null
     : userDocumentSchema.parse(snapshot.docs[0].data());
+}
+
+export function buildProfile(
+  { id, email, displayName, role, orgId }: UserDocument,
+  organisation: Organisation,
+): Profile {
+  return {
+    userId: id,
+    email,
+    displayName,
+    role,
+    orgId,
+    organisationName: organisation.name,
+    organisationKind: organisation.kind,
+  };
 }

@@ -8,7 +8,7 @@ import type { AnonymousCaller } from '../callable/defineCallable';
 import { Refusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
 import { consumeCode, countIpRequest } from './signInRecords';
-import { findUserByEmail } from './users';
+import { buildProfile, findUserByEmail } from './users';
 
 export async function verifyCode(
   dependencies: FunctionDependencies,
@@ -25,7 +25,7 @@ export async function verifyCode(
   if (!user || user.isDisabled) {
     throw new Refusal('no_organisation', 'email belongs to no active member');
   }
-  const { id: userId, orgId, role, displayName } = user;
+  const { id: userId, orgId, role } = user;
   const snapshot = await firestore.collection('organisations').doc(orgId).get();
   if (!snapshot.exists) {
     throw new Refusal(
@@ -37,16 +37,5 @@ export async function verifyCode(
 
   const token = await auth.createCustomToken(userId, { orgId, role });
   logger.info('member signed in', { userId, orgId });
-  return {
-    token,
-    profile: {
-      userId,
-      email,
-      displayName,
-      role,
-      orgId,
-      organisationName: organisation.name,
-      organisationKind: organisation.kind,
-    },
-  };
+  return { token, profile: buildProfile(user, organisation) };
 }

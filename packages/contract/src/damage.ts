@@ -29,7 +29,7 @@ export function getDamageClassName(damageClass: number): DamageClassName {
 }
 
 /** A box in fractions of the preview's width and height. */
-export const relativeBoxSchema = z.object({
+const relativeBoxSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),

@@ -11,7 +11,7 @@ export const MAX_IMAGE_BYTES = 8_000_000;
 export const MAX_INSPECTION_NAME_LENGTH = 80;
 export const MAX_TRACK_POLYLINE_COUNT = 2000;
 
-export const INSPECTION_STATUSES = [
+const INSPECTION_STATUSES = [
   'recording',
   'queued',
   'uploading',

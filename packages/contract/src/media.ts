@@ -23,7 +23,7 @@ export function buildAttachmentKey(
 }
 
 /** Names a survey image, whose object keys only the server derives, or an attachment. */
-export const mediaKeySchema = z.union([captureRefSchema, attachmentKeySchema]);
+const mediaKeySchema = z.union([captureRefSchema, attachmentKeySchema]);
 export type MediaKey = CaptureRef | string;
 
 const fileFields = {

@@ -12,7 +12,7 @@ export const emailSchema = z
   .pipe(z.email().max(254));
 
 /** Accepts the spaces and hyphens of a pasted code. */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .max(32)
   .transform(text => text.replace(/[\s-]/g, ''))

@@ -5,7 +5,7 @@ import { attachmentKeySchema } from './media';
 export const MAX_VOICE_NOTE_DURATION_MS = 35_000;
 
 /** The primary language subtags in which the server transcribes a recorded note. */
-export const OFFLINE_TRANSCRIPTION_LANGUAGES: readonly string[] = ['en'];
+const OFFLINE_TRANSCRIPTION_LANGUAGES: readonly string[] = ['en'];
 
 /** `language` is a BCP 47 tag such as `en-GB`. */
 export function hasOfflineTranscription(language: string): boolean {

@@ -80,9 +80,7 @@ function computeMaskedRoadFraction(
   return road.reduce((sum, value) => sum + value) / road.length;
 }
 
-export async function measureQuality(
-  image: RgbImage,
-): Promise<QualityMeasures> {
+async function measureQuality(image: RgbImage): Promise<QualityMeasures> {
   const luma = computeLuma(await resizeImage(image, THUMBNAIL_SIZE));
   return {
     medianRoadLuma: computeQuantile(cropToRoad(luma), 0.5),

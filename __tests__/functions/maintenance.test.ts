@@ -1,5 +1,11 @@
 import { createFunctionHarness } from './functionHarness';
-import type { Profile } from '@kerbline/contract';
+import {
+  buildAttachmentKey,
+  type Profile,
+  type WorkOrder,
+} from '@kerbline/contract';
+import { getFirestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import {
   createAdminClient,
   type AdminClient,
@@ -10,43 +16,54 @@ import {
   type ObjectStoreServer,
 } from '../../dev/backend/objectStore/objectStoreServer';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
+import { buildWorkOrder } from '../../dev/workOrders/fixtures';
 import { DAY_MS } from '../../functions/src/limits';
 import {
   buildPreviewKey,
+  buildRawKey,
   buildRawPrefix,
 } from '../../functions/src/media/objectKeys';
 import { defineResource } from '../../functions/src/resource';
 import { listObjectNames } from '../objectStore/objectStoreRequests';
 import {
   buildInspection,
+  readInspection,
   storeInspection,
   storeRawImages,
 } from './inspectionFixtures';
 
+const sharedAdmin = createAdminClient();
 let server: ObjectStoreServer;
 let admin: AdminClient;
 let owner: Profile;
 
-// Maintenance covers every organisation, so these tests use an object store of their own.
+// Maintenance covers every organisation, so these tests use a database and an object store of their own.
 beforeAll(async () => {
   server = await startObjectStoreServer(0);
   admin = {
-    ...createAdminClient(),
+    ...sharedAdmin,
+    firestore: getFirestore(sharedAdmin.app, `maintenance-${randomUUID()}`),
     objectStore: createDevObjectStore(server.url),
   };
   ({ owner } = await createTestOrganisation(admin.firestore));
 });
 afterAll(async () => {
-  await admin.close();
+  await admin.firestore.terminate();
+  await sharedAdmin.close();
   await server.stop();
 });
 
-/** Returns the enqueued tasks. */
-async function runMaintenance(elapsedDays = 0) {
-  const { functions, queue } = createFunctionHarness(admin, {
+function createHarness(elapsedDays = 0) {
+  return createFunctionHarness(admin, {
+    firestore: admin.firestore,
     objectStore: defineResource(async () => admin.objectStore),
     getNowMs: () => Date.now() + elapsedDays * DAY_MS,
   });
+}
+
+/** Returns the enqueued tasks. */
+async function runMaintenance(elapsedDays = 0) {
+  const { functions, queue } = createHarness(elapsedDays);
   await functions.runMaintenance.run({
     scheduleTime: new Date().toISOString(),
   });
@@ -71,6 +88,21 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+test('keeps old raw images while their analysis is pending', async () => {
+  const inspection = await storeInspection(admin, owner, {
+    status: 'uploaded',
+  });
+  const key = buildRawKey(inspection, 0);
+  await storeRawImages(admin, inspection);
+  jest
+    .spyOn(admin.objectStore, 'listObjects')
+    .mockImplementationOnce(async function* () {
+      yield [{ key, byteCount: 1, storedAtMs: Date.now() - 31 * DAY_MS }];
+    });
+  await runMaintenance();
+  expect(await admin.objectStore.hasObject(key)).toBe(true);
+});
 
 test('deletes the raw images of a deleted inspection', async () => {
   const inspection = buildInspection(owner);
@@ -100,5 +132,92 @@ test('starts the analysis of an inspection that is left at uploaded', async () =
     inspectionId: inspection.id,
     runIndex: 0,
     step: 0,
+  });
+});
+
+test.each([
+  ['processing', 'processing', 0.9],
+  ['processing', 'failed', 1.1],
+  ['uploaded', 'failed', 1.1],
+  ['analyzed', 'analyzed', 1.1],
+] as const)(
+  'an inspection that is left at %s is %s after %d days',
+  async (status, expectedStatus, elapsedDays) => {
+    const inspection = await storeInspection(admin, owner, {
+      status,
+      uploadedAt: 1,
+    });
+    await runMaintenance(elapsedDays);
+    expect((await readInspection(admin, inspection)).status).toBe(
+      expectedStatus,
+    );
+  },
+);
+
+describe('an attachment', () => {
+  let key: string;
+
+  beforeEach(async () => {
+    key = buildAttachmentKey(owner.orgId, owner.userId, `${randomUUID()}.jpg`);
+    await admin.objectStore.putObject(key, Buffer.from('photo'), 'image/jpeg');
+  });
+
+  async function storeOrder(fields: Partial<WorkOrder>) {
+    const order = buildWorkOrder({
+      id: randomUUID(),
+      orgId: owner.orgId,
+      ...fields,
+    });
+    const orderRef = admin.firestore.doc(`workOrders/${order.id}`);
+    await orderRef.set(order);
+    return orderRef;
+  }
+
+  /** Stores an order with `fields`, writes `changes` and delivers that write to the trigger. */
+  async function changeOrder(
+    fields: Partial<WorkOrder>,
+    changes: Partial<WorkOrder>,
+  ) {
+    const orderRef = await storeOrder(fields);
+    const before = await orderRef.get();
+    await orderRef.update({ ...changes, version: 2 });
+    const after = await orderRef.get();
+    const { run } = createHarness().functions.recordWorkOrderEvent;
+    await run({ data: { before, after } } as Parameters<typeof run>[0]);
+  }
+
+  test('of a deleted order is kept for 90 days', async () => {
+    await changeOrder({ photoKeys: [key] }, { deletedAt: 1 });
+    await runMaintenance(89);
+    expect(await admin.objectStore.hasObject(key)).toBe(true);
+  });
+
+  test('of a deleted order is deleted after 90 days', async () => {
+    await changeOrder({ photoKeys: [key] }, { deletedAt: 1 });
+    await runMaintenance(90);
+    expect(await admin.objectStore.hasObject(key)).toBe(false);
+  });
+
+  test('of a deleted order is kept when a recreated order refers to it', async () => {
+    await changeOrder({ photoKeys: [key] }, { deletedAt: 1 });
+    await storeOrder({ photoKeys: [key] });
+    await runMaintenance(90);
+    expect(await admin.objectStore.hasObject(key)).toBe(true);
+  });
+
+  test('of a deleted order is deleted 90 days after its uploader removes it', async () => {
+    await storeOrder({ photoKeys: [key], deletedAt: 1 });
+    await createHarness().callAs(owner, 'removeMedia', { key });
+    await runMaintenance(90);
+    expect(await admin.objectStore.hasObject(key)).toBe(false);
+  });
+
+  test('that Reopen dropped is deleted after 90 days', async () => {
+    await changeOrder(
+      { status: 'done', completionPhotoKey: key },
+      { status: 'open', completionPhotoKey: null },
+    );
+    await runMaintenance(90);
+    expect(await admin.objectStore.hasObject(key)).toBe(false);
   });
 });

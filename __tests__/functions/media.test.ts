@@ -188,6 +188,21 @@ describe('completeUpload', () => {
     });
   });
 
+  test('reports nothing missing when a concurrent call has confirmed the upload', async () => {
+    jest
+      .spyOn(await harness.dependencies.objectStore.load(), 'listObjects')
+      .mockImplementationOnce(async function* () {
+        await firestore
+          .doc(`inspections/${inspection.id}`)
+          .update({ status: 'processing', uploadedAt: 1 });
+        yield [];
+      });
+    expect(await completeUpload()).toEqual({
+      status: 'processing',
+      missingSeqs: [],
+    });
+  });
+
   test('starts the analysis on a repeated call when the queue was unavailable', async () => {
     await storeRawImages(admin, inspection);
     jest
@@ -286,6 +301,15 @@ describe('attachments', () => {
     const key = await uploadAttachment();
     await harness.callAs(owner, 'removeMedia', { key });
     expect(await objectStore.hasObject(key)).toBe(false);
+  });
+
+  test("keeps a deleted work order's photo when its uploader removes it", async () => {
+    const key = await uploadAttachment();
+    await firestore
+      .collection('workOrders')
+      .add({ orgId: owner.orgId, deletedAt: 1, photoKeys: [key] });
+    await harness.callAs(owner, 'removeMedia', { key });
+    expect(await objectStore.hasObject(key)).toBe(true);
   });
 
   test.each<[string, (key: string) => object]>([

@@ -74,21 +74,23 @@ test('a deleted member cannot create their user document again', async () => {
   );
 });
 
-describe.each(['signInCodes', 'signInRequests', 'unlisted'])(
-  'the collection %s',
-  collection => {
-    beforeAll(() =>
-      rules.serverDatabase
-        .doc(`${collection}/${rules.orgId}`)
-        .set({ orgId: rules.orgId }),
-    );
+describe.each([
+  'signInCodes',
+  'signInRequests',
+  'orphanedAttachments',
+  'unlisted',
+])('the collection %s', collection => {
+  beforeAll(() =>
+    rules.serverDatabase
+      .doc(`${collection}/${rules.orgId}`)
+      .set({ orgId: rules.orgId }),
+  );
 
-    test.each(CALLER_NAMES)('is closed to %s', async name => {
-      const documentRef = rules
-        .getDatabase(name)
-        .doc(`${collection}/${rules.orgId}`);
-      await assertFails(documentRef.get());
-      await assertFails(documentRef.set({ orgId: rules.orgId }));
-    });
-  },
-);
+  test.each(CALLER_NAMES)('is closed to %s', async name => {
+    const documentRef = rules
+      .getDatabase(name)
+      .doc(`${collection}/${rules.orgId}`);
+    await assertFails(documentRef.get());
+    await assertFails(documentRef.set({ orgId: rules.orgId }));
+  });
+});

@@ -1,8 +1,11 @@
 import type { CallableRequest, SignedUpload, User } from '@kerbline/contract';
-import type { Firestore } from 'firebase-admin/firestore';
 import { Refusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
 import { parseAttachmentKey } from './objectKeys';
+import {
+  readAttachmentUsage,
+  recordOrphanedAttachment,
+} from './orphanedAttachments';
 
 export function assertVisibleAttachment(member: User, key: string): void {
   if (parseAttachmentKey(key).orgId !== member.orgId) {
@@ -10,29 +13,11 @@ export function assertVisibleAttachment(member: User, key: string): void {
   }
 }
 
-export function assertOwnAttachment(member: User, key: string): void {
+function assertOwnAttachment(member: User, key: string): void {
   assertVisibleAttachment(member, key);
   if (parseAttachmentKey(key).userId !== member.id) {
     throw new Refusal('forbidden', `attachment ${key} belongs to another user`);
   }
-}
-
-async function isAttachmentReferenced(
-  firestore: Firestore,
-  orgId: string,
-  key: string,
-): Promise<boolean> {
-  const workOrders = firestore
-    .collection('workOrders')
-    .where('orgId', '==', orgId)
-    .where('deletedAt', '==', null)
-    .limit(1);
-  const snapshots = await Promise.all([
-    workOrders.where('photoKeys', 'array-contains', key).get(),
-    workOrders.where('completionPhotoKey', '==', key).get(),
-    workOrders.where('voiceNote.key', '==', key).get(),
-  ]);
-  return snapshots.some(snapshot => !snapshot.empty);
 }
 
 export async function createAttachmentUpload(
@@ -52,11 +37,17 @@ export async function deleteAttachment(
   key: string,
 ): Promise<void> {
   assertOwnAttachment(member, key);
-  if (await isAttachmentReferenced(dependencies.firestore, member.orgId, key)) {
+  const usage = await readAttachmentUsage(dependencies.firestore, key);
+  if (usage === 'activeOrder') {
     throw new Refusal(
       'invalid_state',
       `a work order refers to attachment ${key}`,
     );
+  }
+  if (usage === 'deletedOrder') {
+    // A colleague can still recreate the order with "Keep mine".
+    await recordOrphanedAttachment(dependencies, key);
+    return;
   }
   const objectStore = await dependencies.objectStore.load();
   await objectStore.deleteObjects([key]);

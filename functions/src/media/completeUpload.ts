@@ -118,7 +118,7 @@ export async function completeUpload(
   );
 
   if (inspection.uploadedAt === undefined) {
-    const { id: inspectionId, imageCount, status } = inspection;
+    const { id: inspectionId, imageCount } = inspection;
     if (imageCount === 0) {
       throw new Refusal(
         'invalid_state',
@@ -134,7 +134,16 @@ export async function completeUpload(
     );
     const missingSeqs = absentSeqs.filter(seq => !lostSeqs.has(seq));
     if (missingSeqs.length > 0) {
-      return { status, missingSeqs };
+      // A concurrent call may have confirmed the upload, and its analysis deletes raw objects.
+      const { status, uploadedAt } = await readOwnInspection(
+        dependencies.firestore,
+        member,
+        inspectionId,
+      );
+      return {
+        status,
+        missingSeqs: uploadedAt === undefined ? missingSeqs : [],
+      };
     }
     inspection = await confirmUpload(
       dependencies,

@@ -57,14 +57,12 @@ export async function withdrawPreview(
     inspectionId,
   );
   assertSeqInRange(inspection, seq);
-  await getWithdrawalsRef(firestore, inspectionId)
-    .doc(String(seq))
-    .set({
-      orgId: inspection.orgId,
-      seq,
-      withdrawnBy: member.id,
-      withdrawnAt: getNowMs(),
-    });
+  await getWithdrawalsRef(firestore, inspectionId).doc(String(seq)).set({
+    orgId: inspection.orgId,
+    seq,
+    withdrawnBy: member.id,
+    withdrawnAt: getNowMs(),
+  });
   const objectStore = await dependencies.objectStore.load();
   await objectStore.deleteObjects([buildPreviewKey(inspection, seq)]);
   logger.info('preview withdrawn', { inspectionId, seq, userId: member.id });

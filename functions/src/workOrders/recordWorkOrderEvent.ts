@@ -8,6 +8,7 @@ import {
 } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { FunctionDependencies } from '../dependencies';
+import { recordDroppedAttachments } from '../media/orphanedAttachments';
 import { describeFirstIssue } from '../validation';
 
 export type WorkOrderEventTrigger = CloudFunction<
@@ -15,7 +16,7 @@ export type WorkOrderEventTrigger = CloudFunction<
 >;
 
 /** The event's id is the order's version, so a repeated or reordered delivery writes the same document. */
-export async function recordWorkOrderEvent(
+async function recordWorkOrderEvent(
   firestore: Firestore,
   { before, after }: Change<DocumentSnapshot>,
 ): Promise<void> {
@@ -64,7 +65,11 @@ export function defineWorkOrderEventTrigger(
       maxInstances: 10,
       timeoutSeconds: 60,
     },
-    event =>
-      event.data && recordWorkOrderEvent(dependencies.firestore, event.data),
+    async ({ data: change }) => {
+      if (change) {
+        await recordWorkOrderEvent(dependencies.firestore, change);
+        await recordDroppedAttachments(dependencies, change);
+      }
+    },
   );
 }

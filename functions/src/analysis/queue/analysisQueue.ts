@@ -1,7 +1,15 @@
-import { idSchema, type Inspection } from '@kerbline/contract';
+import {
+  idSchema,
+  type Inspection,
+  type InspectionStatus,
+} from '@kerbline/contract';
 import { z } from 'zod';
 
 export const ANALYSIS_TASK_TIMEOUT_S = 1800;
+export const PENDING_ANALYSIS_STATUSES: readonly InspectionStatus[] = [
+  'uploaded',
+  'processing',
+];
 
 export const analysisTaskSchema = z.object({
   inspectionId: idSchema,

@@ -16,6 +16,7 @@ import {
   ANALYSIS_TASK_TIMEOUT_S,
   analysisTaskSchema,
   getRunIndex,
+  PENDING_ANALYSIS_STATUSES,
   type AnalysisTask,
 } from './analysisQueue';
 import { analyzeBatch } from './analyzeBatch';
@@ -35,7 +36,7 @@ function isRunActive(
   { runIndex }: AnalysisTask,
 ): boolean {
   return (
-    ['uploaded', 'processing'].includes(inspection.status) &&
+    PENDING_ANALYSIS_STATUSES.includes(inspection.status) &&
     getRunIndex(inspection) === runIndex
   );
 }

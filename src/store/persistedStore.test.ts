@@ -54,3 +54,17 @@ describe.each([
     expect(openStore().getState()).toEqual({ count: 1 });
   });
 });
+
+test('notifies subscribers of a change that cannot be written', () => {
+  const { openStore, storage } = createFixture();
+  const store = openStore();
+  const listener = jest.fn();
+  store.subscribe(listener);
+  jest.spyOn(storage, 'set').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+
+  store.setState({ count: 1 });
+
+  expect(listener).toHaveBeenCalledWith({ count: 1 }, { count: 0 });
+});

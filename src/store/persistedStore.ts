@@ -14,7 +14,8 @@ export interface PersistedStoreOptions<State> {
 
 /**
  * A zustand store of small state that is written whole on each change. When the record at `key`
- * cannot be opened, it stays untouched and the store continues under `<key>.next`.
+ * cannot be opened, it stays untouched and the store continues under `<key>.next`. A change
+ * that cannot be written is reported, and applies until the app ends.
  */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
@@ -26,6 +27,13 @@ export function createPersistedStore<State extends object>(
     return createPersistedStore({ ...options, key: `${key}.next` });
   }
   const store = createStore<State>(() => record.value ?? defaultState);
-  store.subscribe(state => writeRecord(storage, key, state));
+  store.subscribe(state => {
+    try {
+      writeRecord(storage, key, state);
+    } catch {
+      // The state has already changed, and an exception would keep that from the other subscribers.
+      reportProblem(key, 'writeFailed');
+    }
+  });
   return store;
 }

@@ -1,19 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordProblem } from './storedRecord';
 
+type StorageProblem = RecordProblem | 'writeFailed';
+
 export type ReportStorageProblem = (
   key: string,
-  problem: RecordProblem,
+  problem: StorageProblem,
 ) => void;
 
 export interface StorageProblemState {
-  problemByKey: Record<string, RecordProblem>;
+  problemByKey: Record<string, StorageProblem>;
   isDismissed: boolean;
   reportProblem: ReportStorageProblem;
   dismissProblems(): void;
 }
 
-/** Collects the records that could not be opened, so that the header can report them. */
+/** Collects the records that could not be opened or written, so that the header can report them. */
 export function createStorageProblemStore(): StoreApi<StorageProblemState> {
   return createStore<StorageProblemState>(set => ({
     problemByKey: {},
@@ -21,6 +23,7 @@ export function createStorageProblemStore(): StoreApi<StorageProblemState> {
     reportProblem: (key, problem) =>
       set(state => ({
         problemByKey: { ...state.problemByKey, [key]: problem },
+        isDismissed: state.isDismissed && state.problemByKey[key] === problem,
       })),
     dismissProblems: () => set({ isDismissed: true }),
   }));

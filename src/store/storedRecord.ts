@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../platform/storage/storage';
 
 /** The format version of every record on the phone. Raising it requires a migration in `readRecord`. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export type RecordProblem = 'unreadable' | 'newerVersion';
 

@@ -64,4 +64,16 @@ export const scenarios: Scenario[] = [
       await capture('storage-problem');
     },
   },
+  {
+    name: 'write-failed',
+    async run({ capture, control, waitForText }) {
+      await waitForText('Start');
+      await control(phone => {
+        phone.platform.process.failAtWrite(1);
+        phone.services.settings.setState({ soundsOn: false });
+      });
+      await waitForText('This phone could not save');
+      await capture('write-failed', ['small']);
+    },
+  },
 ];

@@ -30,6 +30,9 @@ export const common: typeof english = {
       'Sie bleiben unverändert auf diesem Telefon. Informieren Sie Ihre Verwaltung und installieren Sie die App nicht neu.',
     newerVersion:
       'Eine neuere Version von Kerbline hat sie gespeichert. Sie sind sicher: Aktualisieren Sie die App, um sie wieder zu sehen.',
+    writeFailedTitle: 'Speichern fehlgeschlagen',
+    writeFailed:
+      'Geben Sie Speicher frei. Ihre letzten Einstellungen und Entwürfe können beim Schließen der App verloren gehen.',
   },
   crash: {
     title: 'Etwas ist schiefgelaufen',

@@ -28,6 +28,9 @@ export const common = {
       'It stays on this phone untouched. Tell your administrator, and do not reinstall the app.',
     newerVersion:
       'A newer version of Kerbline saved it. It is safe: update the app to see it again.',
+    writeFailedTitle: 'This phone could not save',
+    writeFailed:
+      'Free up space. Your latest settings and drafts may be lost when the app closes.',
   },
   crash: {
     title: 'Something went wrong',

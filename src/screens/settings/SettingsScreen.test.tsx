@@ -211,19 +211,23 @@ describe('account', () => {
     ).toBeOnTheScreen();
   });
 
-  test('signing out returns to the sign-in screen', async () => {
-    await openSettings();
-    await pressControl('button', 'Sign out');
-    const [, confirmButton] = screen.getAllByRole('button', {
-      name: 'Sign out',
-    });
+  test.each([false, true])(
+    'signing out returns to the sign-in screen when isFailingWrites is %s',
+    async isFailingWrites => {
+      const phone = await openSettings();
+      phone.platform.process.isFailingWrites = isFailingWrites;
+      await pressControl('button', 'Sign out');
+      const [, confirmButton] = screen.getAllByRole('button', {
+        name: 'Sign out',
+      });
 
-    fireEvent.press(confirmButton);
+      fireEvent.press(confirmButton);
 
-    expect(
-      await screen.findByRole('button', { name: 'Send code' }),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByRole('button', { name: 'Send code' }),
+      ).toBeOnTheScreen();
+    },
+  );
 });
 
 test('credits the road damage dataset', async () => {

@@ -4,6 +4,7 @@ import {
   configure,
   renderAsync,
 } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { readBackendAddresses } from '../../dev/backend/backendEnvironment';
 import { createFakeViews } from '../../dev/fakes/views/createFakeViews';
 import { SEED_ORGANISATIONS } from '../../dev/seed/organisations';
@@ -83,6 +84,10 @@ export async function renderOfflineApp({
     ...options,
     addresses,
     beforeLaunch(phone) {
+      // No Firestore server exists, so the SDK stays offline when a test connects the phone.
+      phone.platform.network.subscribe(() =>
+        disableNetwork(phone.firebase.firestore),
+      );
       phone.setConnection('none');
       return beforeLaunch?.(phone);
     },

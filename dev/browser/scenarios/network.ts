@@ -2,11 +2,25 @@ import { buildSampleResults } from '../../fakes/sampleResults';
 import { storeSampleResults } from '../../seed/storeSampleResults';
 import { createRoute } from '../../world/route';
 import { getTownLoop } from '../../world/town';
-import type { Scenario, UserActions } from '../scenario';
+import type { Scenario, ScenarioContext, UserActions } from '../scenario';
 
 async function openNetworkMap({ tap }: UserActions): Promise<void> {
   await tap('Uploads');
   await tap('Map');
+}
+
+async function selectColleagueInspection(
+  context: ScenarioContext,
+): Promise<void> {
+  const { admin, organisation, page, waitForText } = context;
+  const { orgId, userId } = organisation.members.worker;
+  const route = createRoute([0, 300].map(getTownLoop().getPose));
+  await storeSampleResults(admin.firestore, [
+    buildSampleResults({ id: orgId, orgId, userId, route }),
+  ]);
+  await openNetworkMap(context);
+  await page.locator('.town-map[data-is-idle="true"]').click();
+  await waitForText('Open School routes');
 }
 
 export const scenarios: Scenario[] = [
@@ -36,16 +50,42 @@ export const scenarios: Scenario[] = [
   {
     name: 'selection',
     async run(context) {
-      const { admin, capture, organisation, page, waitForText } = context;
-      const { orgId, userId } = organisation.members.worker;
-      const route = createRoute([0, 300].map(getTownLoop().getPose));
-      await storeSampleResults(admin.firestore, [
-        buildSampleResults({ id: orgId, orgId, userId, route }),
-      ]);
+      await selectColleagueInspection(context);
+      await context.capture('selection', ['small']);
+    },
+  },
+  {
+    name: 'inspection-load',
+    async run(context) {
+      const { capture, control, tap, waitForText } = context;
+      await selectColleagueInspection(context);
+      await control(phone => {
+        phone.user.results.loadInspection = () =>
+          Promise.reject(new Error('timeout'));
+      });
+      await tap('Open School routes');
+      await waitForText('The inspection did not load');
+      await capture('inspection-failed', ['small']);
+
+      await control(phone => {
+        phone.user.results.loadInspection = () => Promise.resolve(null);
+      });
+      await tap('Try again');
+      await waitForText('Inspection not found');
+      await capture('inspection-not-found');
+    },
+  },
+  {
+    name: 'failed',
+    async run(context) {
+      const { capture, control, waitForText } = context;
+      await control(phone => {
+        phone.user.roadNetwork.loadLatest = () =>
+          Promise.reject(new Error('timeout'));
+      });
       await openNetworkMap(context);
-      await page.locator('.town-map[data-is-idle="true"]').click();
-      await waitForText('Open School routes');
-      await capture('selection', ['small']);
+      await waitForText('The inspections did not load');
+      await capture('failed');
     },
   },
   {

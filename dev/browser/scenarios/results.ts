@@ -115,6 +115,26 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'no-image',
+    seed: 'shared',
+    async run(context) {
+      const { capture, control, page, waitForText } = context;
+      await control(({ user: { results } }) => {
+        const { loadSegments } = results;
+        results.loadSegments = async inspectionId =>
+          (await loadSegments(inspectionId)).map((segment, index) =>
+            index === 0 ? { ...segment, grade: null, seqs: [] } : segment,
+          );
+      });
+      await openSchoolRoutes(context);
+      await page
+        .getByLabel('View images from the start')
+        .dispatchEvent('click');
+      await waitForText('No image of this segment');
+      await capture('no-image', ['small']);
+    },
+  },
+  {
     name: 'report',
     async run(context) {
       const { admin, capture, organisation, page, tap, waitForText } = context;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ResultsBackend } from '../../backend/resultsBackend';
 import { readRecord } from '../../store/storedRecord';
 import type { ReadonlyStore } from '../../types/store';
+import { createSerialQueue } from '../../utils/serialQueue';
 import {
   readFromServer,
   startPrefetch,
@@ -64,8 +65,8 @@ export function createRoadNetwork(
 ): RoadNetwork {
   const storage = context.userStorage.openStorage('results');
   const store = createStore(() => ({ revision: 0 }));
+  const enqueueTask = createSerialQueue();
   let state: RoadNetworkState | undefined;
-  let latestTask: Promise<void> = Promise.resolve();
 
   function getState(): RoadNetworkState {
     state ??=
@@ -136,9 +137,7 @@ export function createRoadNetwork(
 
   /** Each pull starts from the state that the previous one left. */
   function enqueuePull(pull: () => Promise<void>): Promise<void> {
-    const runPull = (): Promise<void> => readFromServer(context, pull);
-    latestTask = latestTask.then(runPull, runPull);
-    return latestTask;
+    return enqueueTask(() => readFromServer(context, pull));
   }
 
   function isRecentCoverageMissing(): boolean {

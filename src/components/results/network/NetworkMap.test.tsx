@@ -30,12 +30,16 @@ function buildInspection(name, ageDays, findings = buildFindings([])) {
   }).inspection;
 }
 
+async function openMap() {
+  fireEvent.press(await screen.findByRole('tab', { name: 'Uploads' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Map' }));
+}
+
 async function openMapOfRoadDrivenTwice() {
   const { inspections } = (await renderOfflineApp()).user;
   inspections.applyServerCopy(buildInspection('Newer', 1));
   inspections.applyServerCopy(buildInspection('Older', 300, null));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Uploads' }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Map' }));
+  await openMap();
 }
 
 test('draws the newest inspection on top', async () => {
@@ -54,6 +58,31 @@ test('opens the newest inspection of a tapped road', async () => {
   await pressButton('Open Newer');
 
   expect(await screen.findByText('Road condition')).toBeOnTheScreen();
+});
+
+describe('after a failed load', () => {
+  test('"Try again" loads the map', async () => {
+    const phone = await renderOfflineApp();
+    phone.setConnection('cellular');
+    await openMap();
+    await screen.findByText('The inspections did not load');
+    jest.spyOn(phone.user.roadNetwork, 'loadLatest').mockResolvedValue();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No roads inspected yet')).toBeOnTheScreen();
+  });
+
+  test('the roads on the phone stay drawn', async () => {
+    const phone = await renderOfflineApp();
+    phone.user.inspections.applyServerCopy(buildInspection('Earlier', 1));
+    phone.setConnection('cellular');
+
+    await openMap();
+
+    await screen.findByText('The map could not be updated');
+    expect(listLineColors()).toEqual([GRADE_COLORS[1].fill]);
+  });
 });
 
 test.each([

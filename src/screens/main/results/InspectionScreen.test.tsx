@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { disableNetwork } from 'firebase/firestore';
 import {
   listLineColors,
   moveMap,
@@ -15,6 +14,7 @@ import {
   buildSampleResults,
   buildSerpentineRoute,
 } from '../../../../dev/fakes/sampleResults';
+import { toNetworkInspection } from '../../../services/results/networkInspections';
 import { GRADE_COLORS } from '../../../theme';
 
 const BOX = { x: 0.3, y: 0.7, width: 0.4, height: 0.2 };
@@ -49,16 +49,11 @@ async function openUploads() {
   fireEvent.press(await screen.findByRole('tab', { name: 'Uploads' }));
 }
 
-function connectWithoutFirestore(phone) {
-  phone.setConnection('cellular');
-  return disableNetwork(phone.firebase.firestore);
-}
-
-async function openInspection() {
+async function openInspection(segments = sample.segments) {
   const phone = await renderOfflineApp();
   const { inspections, results } = phone.user;
   const { mediaStore } = phone.services;
-  jest.spyOn(results, 'loadSegments').mockResolvedValue(sample.segments);
+  jest.spyOn(results, 'loadSegments').mockResolvedValue(segments);
   jest
     .spyOn(results, 'loadRatings')
     .mockImplementation(async (_, { seqs }) =>
@@ -68,7 +63,7 @@ async function openInspection() {
     .spyOn(mediaStore, 'getPreviewUrl')
     .mockResolvedValue('https://media.test/first');
   jest.spyOn(mediaStore, 'remove').mockResolvedValue();
-  await connectWithoutFirestore(phone);
+  phone.setConnection('cellular');
   inspections.applyServerCopy(sample.inspection);
   await openUploads();
   await pressButton(/^School routes, /);
@@ -116,6 +111,41 @@ describe('offline', () => {
   });
 });
 
+describe('a colleague’s inspection', () => {
+  async function openFromNetworkMap(loadInspection) {
+    const phone = await renderOfflineApp();
+    const { results, roadNetwork } = phone.user;
+    const networkState = {
+      ...roadNetwork.getState(),
+      inspections: [toNetworkInspection(sample.inspection)],
+    };
+    jest.spyOn(roadNetwork, 'getState').mockReturnValue(networkState);
+    jest.spyOn(results, 'loadInspection').mockImplementation(loadInspection);
+    phone.setConnection('cellular');
+    await openUploads();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Map' }));
+    pressMap(route.getPose(50));
+    await pressButton('Open School routes');
+  }
+
+  test('is reported when the server no longer has it', async () => {
+    await openFromNetworkMap(async () => null);
+
+    expect(await screen.findByText('Inspection not found')).toBeOnTheScreen();
+  });
+
+  test('opens on "Try again" after a failed load', async () => {
+    const loadInspection = jest.fn().mockRejectedValue(new Error('timeout'));
+    await openFromNetworkMap(loadInspection);
+    await screen.findByText('The inspection did not load');
+    loadInspection.mockResolvedValue(sample.inspection);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Road condition')).toBeOnTheScreen();
+  });
+});
+
 test('a tap on the track opens the image with the worst damage of that segment', async () => {
   await openDamage();
 
@@ -133,6 +163,19 @@ test('draws a box for each detection once the image has loaded', async () => {
   expect(
     await screen.findAllByTestId('damage-box', { includeHiddenElements: true }),
   ).toHaveLength(2);
+});
+
+test('explains a segment without images', async () => {
+  await openInspection(
+    sample.segments.map((segment, index) =>
+      index === 2 ? { ...segment, grade: null, seqs: [] } : segment,
+    ),
+  );
+  moveMap(route.getPose(50), 15);
+
+  pressMap(route.getPose(50));
+
+  expect(await screen.findByText('No image of this segment')).toBeOnTheScreen();
 });
 
 test('steps to the next image', async () => {
@@ -187,7 +230,7 @@ test('loads the image by itself when the connection returns', async () => {
   await pressButton('Previous image');
   await screen.findByText('The image loads once you are connected.');
 
-  await connectWithoutFirestore(phone);
+  phone.setConnection('cellular');
 
   expect(await findPreview()).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ export const DATA_CREDITS = [
   {
     name: 'SoundSwallower',
     purpose: 'speech',
-    notice: 'David Huggins-Daines, CMU · MIT, BSD',
+    notice: 'David Huggins-Daines, Alpha Cephei · MIT, BSD',
   },
 ] as const;
 

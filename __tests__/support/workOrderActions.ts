@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { SimulatedPhone } from '../../dev/simulator/SimulatedPhone';
 
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -12,6 +13,10 @@ export const openWorkOrder = (title: string) =>
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function listOrders(phone: SimulatedPhone) {
+  return phone.user.workOrders.getEntries().map(entry => entry.order);
 }
 
 /** FlashList recycles its cells, so a row's position is its cell's `index` and not its order in the tree. */

@@ -4,15 +4,13 @@ import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import { pressButton } from '../../../../__tests__/support/surveyActions';
 import {
   fillField,
+  listOrders,
   openWorkOrder,
   openWorkOrdersTab,
 } from '../../../../__tests__/support/workOrderActions';
 import { buildSampleJpeg } from '../../../../dev/fakes/sampleJpeg';
 
 const SITE = { lat: 47.16, lng: 9.5 };
-
-const listOrders = phone =>
-  phone.user.workOrders.getEntries().map(entry => entry.order);
 
 async function openTab(beforeLaunch = _phone => {}) {
   const phone = await renderOfflineApp({
@@ -25,13 +23,17 @@ async function openTab(beforeLaunch = _phone => {}) {
   return phone;
 }
 
-async function openEditorAtSite() {
-  const phone = await openTab();
-  await pressButton('New work order');
-  await waitFor(() => {
+function emitFixAtSite(phone) {
+  return waitFor(() => {
     phone.platform.location.emitFix({ ...SITE, accuracyM: 5 });
     screen.getByLabelText('Adjust on a large map');
   });
+}
+
+async function openEditorAtSite() {
+  const phone = await openTab();
+  await pressButton('New work order');
+  await emitFixAtSite(phone);
   return phone;
 }
 
@@ -67,6 +69,28 @@ test('a new order keeps the position at which the editor opened', async () => {
     accuracyM: 3,
   });
   await fillField('Title', 'Pothole');
+
+  await saveOrder();
+
+  expect(listOrders(phone)).toMatchObject([SITE]);
+});
+
+test('a new order ignores a cached fix from the previous site', async () => {
+  const phone = await openTab();
+  const { location } = phone.platform;
+  const watchPosition = location.watchPosition.bind(location);
+  jest.spyOn(location, 'watchPosition').mockImplementation(onFix => {
+    const stopWatching = watchPosition(onFix);
+    location.emitFix({
+      ...offsetPosition(SITE, 0, 3000),
+      timestampMs: phone.clock.now() - 600_000,
+    });
+    return stopWatching;
+  });
+  await pressButton('New work order');
+  await fillField('Title', 'Pothole');
+  await screen.findByText('Waiting for GPS');
+  await emitFixAtSite(phone);
 
   await saveOrder();
 

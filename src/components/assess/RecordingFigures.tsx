@@ -57,10 +57,12 @@ export function RecordingFigures({
 }): ReactElement {
   const { t } = useTranslation('assess');
   const formatters = useFormatters();
-  const freeBytes = useStore(
-    useUserServices().readiness.store,
-    state => state.freeBytes,
-  );
+  const { isShort } = useLayout();
+  const { dictation, readiness } = useUserServices();
+  const freeBytes = useStore(readiness.store, state => state.freeBytes);
+  const isDictating = useStore(dictation.store, state => state.note !== null);
+  // A short screen has room for either the tiles or the voice note's card.
+  const areTilesVisible = !(isShort && isDictating);
   const unknown = { value: t('figures.unknown') };
   return (
     <View style={styles.figures}>
@@ -79,23 +81,25 @@ export function RecordingFigures({
           {...(speedMps === null && unknown)}
         />
       </View>
-      <View style={styles.line}>
-        <MetricTile
-          label={t('figures.images')}
-          value={formatters.formatNumber(imageCount)}
-        />
-        <MetricTile
-          label={t('figures.time')}
-          value={formatters.formatStopwatch(elapsedMs)}
-        />
-        <MetricTile
-          label={t('figures.free')}
-          valueColor={isStorageLow(freeBytes) ? 'warning' : undefined}
-          {...(freeBytes === null
-            ? unknown
-            : formatters.getByteSize(freeBytes))}
-        />
-      </View>
+      {areTilesVisible && (
+        <View style={styles.line}>
+          <MetricTile
+            label={t('figures.images')}
+            value={formatters.formatNumber(imageCount)}
+          />
+          <MetricTile
+            label={t('figures.time')}
+            value={formatters.formatStopwatch(elapsedMs)}
+          />
+          <MetricTile
+            label={t('figures.free')}
+            valueColor={isStorageLow(freeBytes) ? 'warning' : undefined}
+            {...(freeBytes === null
+              ? unknown
+              : formatters.getByteSize(freeBytes))}
+          />
+        </View>
+      )}
     </View>
   );
 }

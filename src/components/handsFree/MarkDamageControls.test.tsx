@@ -1,5 +1,6 @@
 import { computeDistanceM } from '@kerbline/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   pairButton,
   speakWords,
@@ -9,6 +10,11 @@ import {
   pressButton,
   startRecording,
 } from '../../../__tests__/support/surveyActions';
+import { listOrders } from '../../../__tests__/support/workOrderActions';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 async function startDrive() {
   const phone = await pairButton(await renderOfflineApp());
@@ -17,9 +23,6 @@ async function startDrive() {
   await phone.drive(50);
   return phone;
 }
-
-const listOrders = phone =>
-  phone.user.workOrders.getEntries().map(entry => entry.order);
 
 async function stopRecording(phone) {
   const { inspectionId } = phone.user.recorder.store.getState().recording;
@@ -111,6 +114,23 @@ test('a second press starts the next order and its own note', async () => {
   );
 });
 
+test.each([
+  [320, 568, false],
+  [844, 390, false],
+  [390, 844, true],
+])(
+  'during a voice note at %ix%i, showing the metric tiles is %s',
+  async (width, height, isExpected) => {
+    Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height } });
+    await startDrive();
+
+    await pressButton('Mark damage');
+
+    await screen.findByText('Recording voice note');
+    expect(screen.queryByText('Images') !== null).toBe(isExpected);
+  },
+);
+
 test('a press shows no permission dialog while driving', async () => {
   const phone = await startDrive();
   phone.platform.permissions.setStatus('microphone', 'denied');
@@ -128,6 +148,15 @@ test('a press that cannot be stored is reported', async () => {
   phone.platform.hardwareKeys.pressKey();
 
   expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+});
+
+test('a stored order is confirmed although the review list cannot be written', async () => {
+  const phone = await startDrive();
+  phone.platform.process.failAtWrite(2);
+
+  phone.platform.hardwareKeys.pressKey();
+
+  expect(phone.platform.feedback.tones.at(-1)).toBe('confirm');
 });
 
 test('after Stop, the Uploads tab offers the marked orders for review', async () => {

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -13,8 +13,13 @@ import { Dialog, Row, showToast } from '../common';
 export function StorageRow(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'uploads' });
   const { formatBytes } = useFormatters();
-  const { inspections } = useUserServices();
-  const usedBytes = useStore(inspections.store, getUsedBytes);
+  const { inspections, workOrders } = useUserServices();
+  const inspectionBytes = useStore(inspections.store, getUsedBytes);
+  const { data: attachmentBytes = 0 } = useQuery({
+    queryKey: ['attachmentBytes'],
+    queryFn: workOrders.sumAttachmentBytes,
+    networkMode: 'always',
+  });
   const freeableBytes = useStore(inspections.store, getFreeableBytes);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const deletion = useMutation({
@@ -31,7 +36,7 @@ export function StorageRow(): ReactElement {
       <Row
         icon="hard-drive"
         label={t('storageUsed')}
-        value={formatBytes(usedBytes)}
+        value={formatBytes(inspectionBytes + attachmentBytes)}
         description={canFreeSpace ? t('freeable', { size }) : undefined}
         onPress={canFreeSpace ? () => setIsDialogVisible(true) : undefined}
       />

@@ -158,6 +158,18 @@ describe('Wi-Fi only upload', () => {
 });
 
 describe('storage', () => {
+  test('counts work order attachments', async () => {
+    const { platform, user } = await renderOfflineApp();
+    await user.workOrders.importAttachment(
+      platform.disk.addTemporaryFile(new Uint8Array(1_500_000), 'jpg'),
+      'jpg',
+    );
+
+    await pressControl('button', 'Settings');
+
+    expect(await screen.findByText(/^1\.5\sMB$/)).toBeOnTheScreen();
+  });
+
   test('offers no deletion while the images are unsent', async () => {
     await recordInspection(await renderOfflineApp(), 40);
 

@@ -16,6 +16,8 @@ export interface AttachmentFiles {
   ): Promise<string>;
   /** The local file's URI, or else a short-lived URL; null while the server has nothing to show. */
   getMediaUri(key: MediaKey): Promise<string | null>;
+  /** The size of the photos and voice notes on this phone. */
+  sumAttachmentBytes(): Promise<number>;
   /** Frees the files of synced, finished orders, and deletes attachments that nothing refers to. */
   removeUnusedFiles(
     entries: readonly WorkOrderEntry[],
@@ -80,6 +82,12 @@ export function createAttachmentFiles({
       return path && (await files.getByteCount(path)) !== null
         ? files.getUri(path)
         : fetchPreviewUrl(key);
+    },
+    async sumAttachmentBytes() {
+      const fileEntries = await files.listDirectory(
+        getAttachmentDirectory(userDirectory),
+      );
+      return fileEntries.reduce((sum, { byteCount }) => sum + byteCount, 0);
     },
     async removeUnusedFiles(entries, draftKeys) {
       const neededKeys = new Set(draftKeys);

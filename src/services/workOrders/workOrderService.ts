@@ -33,7 +33,10 @@ export interface WorkOrderService
       WorkOrderRepository,
       'store' | 'getEntry' | 'getEntries' | 'getUnsentEntries'
     >,
-    Pick<AttachmentFiles, 'importAttachment' | 'getMediaUri'>,
+    Pick<
+      AttachmentFiles,
+      'importAttachment' | 'getMediaUri' | 'sumAttachmentBytes'
+    >,
     Pick<WorkOrderBackend, 'fetchEvents' | 'fetchMemberName'> {
   drafts: WorkOrderDrafts;
   view: StoreApi<WorkOrderView>;
@@ -120,6 +123,7 @@ export function createWorkOrderService(
     getUnsentEntries: repository.getUnsentEntries,
     importAttachment: attachmentFiles.importAttachment,
     getMediaUri: attachmentFiles.getMediaUri,
+    sumAttachmentBytes: attachmentFiles.sumAttachmentBytes,
     fetchEvents: workOrderId => backend.fetchEvents(workOrderId),
     fetchMemberName: userId => backend.fetchMemberName(userId),
     drafts,

@@ -1,6 +1,6 @@
 import { BackendError } from './backendError';
 
-export function createAbortError(): BackendError {
+function createAbortError(): BackendError {
   return new BackendError('unavailable', 'the request was aborted');
 }
 

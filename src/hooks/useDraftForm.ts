@@ -58,21 +58,14 @@ export function useDraftForm<Values extends WorkOrderChanges>(
     const changes = diffFields(baselineRef.current, values);
     const isChanged = listFields(changes).length > 0;
     setHasChanges(isChanged);
-    try {
-      if (isChanged) {
-        drafts.saveDraft({
-          ...draftKey,
-          seenVersion: seenVersion ?? null,
-          values: seenVersion === undefined ? values : changes,
-        });
-      } else {
-        drafts.removeDraft(draftKey);
-      }
-    } catch (error) {
-      // Typing must continue on a full disk. Saving the form reports the failure.
-      console.warn(
-        `Draft of work order ${draftKey.workOrderId} was not stored: ${String(error)}`,
-      );
+    if (isChanged) {
+      drafts.saveDraft({
+        ...draftKey,
+        seenVersion: seenVersion ?? null,
+        values: seenVersion === undefined ? values : changes,
+      });
+    } else {
+      drafts.removeDraft(draftKey);
     }
   });
 

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useIsOffline } from './useIsOffline';
-import { usePreviewUrl } from './usePreviewUrl';
+import { useMediaUri } from './useMediaUri';
 import { useAppServices } from './useServices';
 
 export type PreviewProblem = 'offline' | 'failed' | 'expired' | 'removed';
@@ -22,7 +22,7 @@ export interface SurveyPreview {
 
 /** Signed URLs expire, so the first image error requests a new URL without asking. Key the caller by `captureRef`. */
 export function useSurveyPreview(captureRef: CaptureRef): SurveyPreview {
-  const query = usePreviewUrl(captureRef);
+  const query = useMediaUri(captureRef);
   const isOffline = useIsOffline();
   const [imageError, setImageError] = useState<{
     urlUpdatedAt: number;
@@ -74,7 +74,6 @@ export function useWithdrawPreview(
   return useMutation({
     mutationFn: () => mediaStore.remove(captureRef),
     onSuccess() {
-      queryClient.setQueryData(['previewUrl', captureRef], null);
       queryClient.setQueryData(['mediaUri', captureRef], null);
       onWithdrawn();
     },

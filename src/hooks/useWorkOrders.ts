@@ -1,4 +1,4 @@
-import type { MediaKey, WorkOrder, WorkOrderEvent } from '@kerbline/contract';
+import type { WorkOrder, WorkOrderEvent } from '@kerbline/contract';
 import {
   keepPreviousData,
   skipToken,
@@ -78,16 +78,5 @@ export function useWorkOrderEvents({
     refetchInterval: ({ state }) =>
       (state.data?.[0]?.version ?? 0) < version &&
       computeRetryDelayMs(state.dataUpdateCount + state.errorUpdateCount),
-  });
-}
-
-/** Like `usePreviewUrl`, but prefers the file on this phone. Refetch when a signed URL has expired. */
-export function useMediaUri(key: MediaKey): UseQueryResult<string | null> {
-  const { workOrders } = useUserServices();
-  return useQuery({
-    queryKey: ['mediaUri', key],
-    queryFn: () => workOrders.getMediaUri(key),
-    networkMode: 'offlineFirst',
-    staleTime: query => (query.state.data ? Infinity : 0),
   });
 }

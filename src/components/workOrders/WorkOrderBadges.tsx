@@ -41,11 +41,7 @@ export function PriorityBadge({
   );
 }
 
-export function StatusBadge({
-  status,
-}: {
-  status: WorkOrderStatus;
-}): ReactElement {
+function StatusBadge({ status }: { status: WorkOrderStatus }): ReactElement {
   const { t } = useTranslation('workOrders');
   return (
     <Badge

@@ -13,8 +13,8 @@ import {
 import { pushEdits } from './workOrderPush';
 
 /** Far above `MAX_COMMIT_DELAY_S`, so that one recheck covers a burst of changes. */
-export const RECHECK_DELAY_MS = 60_000;
-export const WATCH_RESTART_DELAY_MS = 30_000;
+const RECHECK_DELAY_MS = 60_000;
+const WATCH_RESTART_DELAY_MS = 30_000;
 
 export interface SyncStatus {
   phase: 'idle' | 'syncing' | 'failed';

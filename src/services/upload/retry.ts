@@ -3,7 +3,7 @@ import { toBackendError } from '../../backend/backendError';
 import type { CancelTimer, Clock } from '../../platform/clock/clock';
 import type { Session } from '../auth/session';
 
-export const MAX_FAILURE_COUNT = 10;
+const MAX_FAILURE_COUNT = 10;
 const MAX_RETRY_DELAY_MS = 300_000;
 
 /** 2, 4, 8 … 300 s after failure 1, 2, 3 … */

@@ -90,7 +90,7 @@ export function isNeverSent(record: WorkOrderRecord): boolean {
   return record.base.version === 0 && record.sentMutation === null;
 }
 
-export function isDeletedRemotely(record: WorkOrderRecord): boolean {
+function isDeletedRemotely(record: WorkOrderRecord): boolean {
   return record.base.deletedAt !== null || record.blockReason === 'not_found';
 }
 

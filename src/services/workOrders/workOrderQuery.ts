@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import type { WorkOrderEntry } from './workOrderRepository';
 
-export const DUPLICATE_RADIUS_M = 25;
+const DUPLICATE_RADIUS_M = 25;
 
 /** The groups combine with AND. An empty list accepts every value. */
 export const workOrderFilterSchema = z.object({

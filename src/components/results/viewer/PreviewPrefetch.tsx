@@ -1,7 +1,7 @@
 import type { CaptureRef } from '@kerbline/contract';
 import { useEffect } from 'react';
 import { Image } from 'react-native';
-import { usePreviewUrl } from '../../../hooks/usePreviewUrl';
+import { useMediaUri } from '../../../hooks/useMediaUri';
 
 /** Loads a preview ahead, so that a step to it does not wait. A failure shows when it is viewed. */
 export function PreviewPrefetch({
@@ -9,7 +9,7 @@ export function PreviewPrefetch({
 }: {
   captureRef: CaptureRef;
 }): null {
-  const url = usePreviewUrl(captureRef).data;
+  const url = useMediaUri(captureRef).data;
   useEffect(() => {
     if (url) {
       void Promise.allSettled([Image.prefetch(url)]);

@@ -1,7 +1,7 @@
 import type { CaptureRef } from '@kerbline/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreviewUrl } from '../../../hooks/usePreviewUrl';
+import { useMediaUri } from '../../../hooks/useMediaUri';
 import { useWithdrawPreview } from '../../../hooks/useSurveyPreview';
 import { Button, Dialog, showToast } from '../../common';
 
@@ -13,7 +13,7 @@ export function ReportPreviewButton({
 }): ReactElement {
   const { t } = useTranslation(['results', 'common']);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const hasPreview = Boolean(usePreviewUrl(captureRef).data);
+  const hasPreview = Boolean(useMediaUri(captureRef).data);
   const { mutate, reset, isPending, isError } = useWithdrawPreview(
     captureRef,
     () => {

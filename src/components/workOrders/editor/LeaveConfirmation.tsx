@@ -8,7 +8,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { Dialog } from '../../common';
-import { useSaveAction } from '../useSaveAction';
 
 interface LeaveConfirmationProps {
   draft: Omit<DraftForm<WorkOrderChanges>, 'form'>;
@@ -20,7 +19,6 @@ export function LeaveConfirmation({
 }: LeaveConfirmationProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
-  const runAction = useSaveAction();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
@@ -35,7 +33,7 @@ export function LeaveConfirmation({
 
   function discardChanges(): void {
     setBlockedAction(null);
-    runAction(draft.closeDraft);
+    draft.closeDraft();
     if (blockedAction) {
       navigation.dispatch(blockedAction);
     }

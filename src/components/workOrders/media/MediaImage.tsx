@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useMediaUri } from '../../../hooks/useWorkOrders';
+import { useMediaUri } from '../../../hooks/useMediaUri';
 import { createStyleHook, spacing } from '../../../theme';
 import { Icon, SkeletonBlock, Typography } from '../../common';
 

@@ -9,7 +9,6 @@ import {
   StateMessage,
   Typography,
 } from '../../../components/common';
-import { useSaveAction } from '../../../components/workOrders/useSaveAction';
 import { WorkOrderRow } from '../../../components/workOrders/WorkOrderRow';
 import { useMarkedEntries } from '../../../hooks/useMarkedEntries';
 import { useUserServices } from '../../../hooks/useServices';
@@ -22,12 +21,11 @@ export function MarkReviewScreen({
   const { t } = useTranslation('handsFree', { keyPrefix: 'review' });
   const { damageMarks } = useUserServices();
   const entries = useMarkedEntries();
-  const runAction = useSaveAction();
   const openOrder = (workOrderId: string): void =>
     navigation.navigate('WorkOrderDetail', { workOrderId });
 
   function finishReview(): void {
-    runAction(damageMarks.finishReview);
+    damageMarks.finishReview();
     navigation.goBack();
   }
 

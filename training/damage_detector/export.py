@@ -16,28 +16,16 @@ OUTPUT_NAMES = ["category_scores", "subtype_scores", "boxes"]
 
 
 class InferenceModel(nn.Module):
-    """Returns one row per anchor, averaged over the image and its mirror image."""
+    """Returns the tensors of `OUTPUT_NAMES` for one image, each with one row per anchor."""
 
     def __init__(self, network: DamageNetwork) -> None:
         super().__init__()
         self.network = network
 
     def forward(self, image: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        predictions = self.network(torch.cat([image, image.flip(2)]))
-        points, strides = predictions.anchor_points, predictions.anchor_strides
-        # Anchors are in row-major order, so a mirrored anchor is at an offset in the same row.
-        offsets = ((image.shape[2] - 2 * points[:, 0]) / strides[:, 0]).long()
-        mirror_indices = torch.arange(points.shape[0]) + offsets
-
-        categories = predictions.category_logits.sigmoid()
-        subtypes = predictions.subtype_logits.softmax(-1)
-        distances = predictions.distance_logits
-        mirror_distances = distances[1, mirror_indices][:, [2, 1, 0, 3]]
-        return (
-            (categories[0] + categories[1, mirror_indices]) / 2,
-            (subtypes[0] + subtypes[1, mirror_indices]) / 2,
-            decode_boxes((distances[0] + mirror_distances) / 2, points, strides),
-        )
+        categories, subtypes, distances, points, strides = self.network(image)
+        boxes = decode_boxes(distances[0], points, strides)
+        return categories[0].sigmoid(), subtypes[0].softmax(-1), boxes
 
 
 def main() -> None:

@@ -13,7 +13,7 @@ from torch import Tensor
 
 from .annotations import CATEGORY_NAMES, AnnotatedImage, Label
 
-EMPTY_IMAGE_WEIGHT = 0.6
+EMPTY_IMAGE_WEIGHT = 2.0
 RARE_SUBTYPE_WEIGHT = 2.0
 WEIGHT_BY_CATEGORY = {
     "longitudinal_joint": 1.7,
@@ -51,7 +51,8 @@ def load_cached_pixels(image_path: Path, cache_directory: Path) -> np.ndarray:
     if not cache_path.exists():
         temporary_path = cache_directory / f"{os.getpid()}.npy"
         with Image.open(image_path) as image:
-            np.save(temporary_path, image.convert("RGB").resize((CACHED_IMAGE_SIDE,) * 2))
+            resized = image.convert("RGB").resize((CACHED_IMAGE_SIDE, CACHED_IMAGE_SIDE))
+        np.save(temporary_path, np.asarray(resized))
         temporary_path.replace(cache_path)
     return np.load(cache_path, mmap_mode="r")
 

@@ -39,7 +39,7 @@ class Phase(NamedTuple):
 PHASES = (
     Phase(0.22, 256, 160, 0.5),
     Phase(0.78, 320, 192, 0.5),
-    Phase(0.92, 384, 224, 0.4),
+    Phase(0.92, 384, 224, 0.3),
     Phase(1.00, 384, 256, 0.0),
 )
 

@@ -21,6 +21,8 @@ const reactNativeProject = {
 // `emulator` and `acceptance` need the Firebase emulators; `npm run test:emulator` starts them.
 module.exports = {
   testTimeout: 120000,
+  // The default leaves one core idle, which halves the speed on a 2-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,

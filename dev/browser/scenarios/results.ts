@@ -65,21 +65,17 @@ export const scenarios: Scenario[] = [
     name: 'viewer',
     seed: 'shared',
     async run(context) {
-      const { capture, page, tap, waitForText } = context;
+      const { capture, tap, waitForText } = context;
       await openSchoolRoutes(context);
       await openWorstSegment(context);
       await waitForText('Enlarge image');
       await capture('viewer', ALL_VARIANTS);
 
-      await page.mouse.move(195, 250);
-      for (let step = 0; step < 3; step++) {
-        await page.mouse.wheel(0, -400);
-      }
       await tap('Enlarge image');
       await capture('full-screen', ['landscape']);
       await tap('Close');
       await tap('Next image');
-      await capture('capture-points');
+      await capture('next-image');
 
       await tap('Create work order');
       await waitForText('Save');

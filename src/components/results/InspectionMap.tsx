@@ -39,8 +39,8 @@ const MAX_LINE_COUNT = 180;
 const MAX_CAPTURE_POINT_COUNT = 117;
 
 const CAPTURE_POINT_RADIUS_PT = 2.2;
-/** The least zoom at which a step of 4 m visibly moves the marker. */
-const MIN_FOCUS_ZOOM = 16.5;
+/** Close enough to show the capture points that the viewer steps along. */
+const MIN_FOCUS_ZOOM = Math.ceil(MIN_CAPTURE_POINT_ZOOM);
 
 export interface MapFocus {
   position: LatLng;

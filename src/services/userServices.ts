@@ -5,6 +5,7 @@ import {
   type HandsFreeServices,
 } from './handsFreeServices';
 import { createResultsServices, type ResultsServices } from './resultsServices';
+import { nameRecordings } from './roads/nameRecordings';
 import { createSurveyServices, type SurveyServices } from './surveyServices';
 import type { UserContext } from './userContext';
 import {
@@ -29,6 +30,7 @@ export function createUserServices(context: UserContext): UserServices {
     ),
   });
   const results = createResultsServices(context, survey.inspections);
+  const stopNaming = nameRecordings(survey, results.roads);
   const workOrders = createWorkOrderService(
     context,
     createWorkOrderBackend(context.firebase, context.profile),
@@ -46,6 +48,7 @@ export function createUserServices(context: UserContext): UserServices {
     context,
     workOrders,
     dispose() {
+      stopNaming();
       handsFree.dispose();
       workOrders.dispose();
       results.dispose();

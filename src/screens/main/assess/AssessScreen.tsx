@@ -110,7 +110,7 @@ export function AssessScreen(): ReactElement {
             {!isLandscape && nameField}
           </ScrollView>
           <StartControls
-            name={name.trim() || (roadName ?? '')}
+            name={name.trim()}
             isBlocked={blocker !== null}
             interruptedId={interrupted?.id}
           />

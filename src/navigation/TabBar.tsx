@@ -57,7 +57,7 @@ export function TabBar({
               variant="captionStrong"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {t(`tabs.${name}`)}
             </Typography>

@@ -12,10 +12,16 @@ const ICONS = {
   info: 'info',
   error: 'triangle-exclamation',
 } as const;
+/** A toast covers the navigation bar, so a confirmation is brief. */
+const DURATIONS_MS = { success: 2200, info: 4000, error: 6000 };
 type ToastTone = keyof typeof ICONS;
 
 export function showToast(tone: ToastTone, message: string): void {
-  Toast.show({ type: tone, text1: message });
+  Toast.show({
+    type: tone,
+    text1: message,
+    visibilityTime: DURATIONS_MS[tone],
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -13,7 +13,7 @@ export const auth: typeof english = {
       'Ihre Anmeldung ist abgelaufen. Nicht gesendete Bilder und Aufträge sind auf diesem Telefon sicher.',
   },
   checkEmail: 'Postfach prüfen',
-  codeSentTo: 'Geben Sie den 6-stelligen Code ein. Er ging an',
+  codeSentTo: 'Ihr 6-stelliger Code ging an',
   code: '6-stelliger Code',
   signIn: 'Anmelden',
   resendIn: 'Neuer Code in {{time}}',

@@ -51,14 +51,12 @@ function SyncStatusButton(): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('sync.hint')}
-
       onPress={syncNow}
       style={styles.control}
     >
       <Typography
         variant="caption"
         color={hasFailed ? 'warning' : 'onSurfaceVariant'}
-        align="right"
         style={styles.text}
       >
         {getStatusText()}
@@ -101,7 +99,6 @@ export function ListSummary({
     <View style={styles.summary}>
       <Touchable
         accessibilityHint={t('sort.title')}
-
         onPress={() => setIsSheetVisible(true)}
         style={styles.control}
       >
@@ -135,17 +132,19 @@ export function ListSummary({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.xs,
+    paddingVertical: spacing.xs,
   },
   control: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.target,
-    flexShrink: 1,
+    maxWidth: '100%',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
     paddingVertical: spacing.sm,
   },
   text: { flexShrink: 1 },

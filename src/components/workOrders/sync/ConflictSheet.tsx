@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useHeldValue } from '../../../hooks/useHeldValue';
+import { useLayout } from '../../../hooks/useLayout';
 import { useUserServices } from '../../../hooks/useServices';
 import { useMemberName } from '../../../hooks/useWorkOrders';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
@@ -117,6 +118,7 @@ export function ConflictSheet({
   const { formatTimeAgo } = useFormatters();
   const { workOrders } = useUserServices();
   const runAction = useSaveAction();
+  const { isNarrow } = useLayout();
   // The last conflict stays rendered, without effect, while the sheet slides out.
   const entry = useHeldValue(currentEntry, currentEntry === undefined);
   const authorName = useMemberName(entry?.record.base.updatedBy ?? null);
@@ -146,7 +148,7 @@ export function ConflictSheet({
       <Typography variant="label" numberOfLines={2}>
         {entry.order.title}
       </Typography>
-      <VersionComparison entry={entry} />
+      {!isNarrow && <VersionComparison entry={entry} />}
       <Typography variant="caption" color="onSurfaceVariant">
         {isDeleted
           ? t('conflict.deletedExplanation')
@@ -163,6 +165,8 @@ export function ConflictSheet({
         isDisabled={!currentEntry}
         onPress={() => runAction(() => workOrders.discardLocalEdit(id))}
       />
+      {/* On a small screen the comparison would push the buttons out of view. */}
+      {isNarrow && <VersionComparison entry={entry} />}
     </Sheet>
   );
 }

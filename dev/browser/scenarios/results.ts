@@ -65,7 +65,7 @@ export const scenarios: Scenario[] = [
     name: 'viewer',
     seed: 'shared',
     async run(context) {
-      const { capture, tap, waitForText } = context;
+      const { capture, page, tap, waitForText } = context;
       await openSchoolRoutes(context);
       await openWorstSegment(context);
       await waitForText('Enlarge image');

@@ -1,17 +1,26 @@
 import { join } from 'node:path';
-import { computeArea, scaleBox, type ImageSize } from '../image/boxes';
+import { computeArea, type ImageSize } from '../image/boxes';
 import { loadOnnxSession } from '../image/onnxSession';
 import {
+  mirrorImage,
   resizeImage,
   toInterleavedTensor,
   type RgbImage,
 } from '../image/rgbImage';
 import { readDamageModelSettings } from './damageModelSettings';
-import { decodeDetections, type DamageDetection } from './decodeDetections';
+import {
+  decodeDetections,
+  type DamageDetection,
+  type ModelPass,
+} from './decodeDetections';
 
 export type { DamageDetection };
 
-const INPUT_PIXEL_COUNT = 384 * 384;
+/** Passes that differ in scale and orientation make different errors, which fusion averages out. */
+const PASS_OPTIONS = [
+  { pixelCount: 448 * 448, isMirrored: false },
+  { pixelCount: 320 * 320, isMirrored: true },
+];
 /** The model's largest stride. */
 const INPUT_SIDE_MULTIPLE = 32;
 
@@ -20,9 +29,12 @@ export interface DamageDetector {
   detectDamage(image: RgbImage): Promise<DamageDetection[]>;
 }
 
-/** Keeps the aspect ratio at a constant pixel count, so every frame shape costs the same. */
-export function computeInputSize(imageSize: ImageSize): ImageSize {
-  const scale = Math.sqrt(INPUT_PIXEL_COUNT / computeArea(imageSize));
+/** Keeps the aspect ratio at about `pixelCount` pixels, so every frame shape costs the same. */
+export function computeInputSize(
+  imageSize: ImageSize,
+  pixelCount: number,
+): ImageSize {
+  const scale = Math.sqrt(pixelCount / computeArea(imageSize));
   const scaleSide = (side: number): number =>
     Math.max(1, Math.round((side * scale) / INPUT_SIDE_MULTIPLE)) *
     INPUT_SIDE_MULTIPLE;
@@ -41,14 +53,15 @@ export async function loadDamageDetector(
   ]);
   return {
     async detectDamage(image) {
-      const input = await resizeImage(image, computeInputSize(image));
-      const outputs = await session.run(toInterleavedTensor(input));
-      const scaleX = image.width / input.width;
-      const scaleY = image.height / input.height;
-      return decodeDetections(outputs, input, settings).map(detection => ({
-        ...detection,
-        box: scaleBox(detection.box, scaleX, scaleY),
-      }));
+      const passes: ModelPass[] = [];
+      for (const { pixelCount, isMirrored } of PASS_OPTIONS) {
+        const inputSize = computeInputSize(image, pixelCount);
+        const resized = await resizeImage(image, inputSize);
+        const input = isMirrored ? await mirrorImage(resized) : resized;
+        const outputs = await session.run(toInterleavedTensor(input));
+        passes.push({ inputSize, isMirrored, outputs });
+      }
+      return decodeDetections(passes, image, settings);
     },
   };
 }

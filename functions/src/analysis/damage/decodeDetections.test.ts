@@ -30,14 +30,20 @@ function buildTensor(rows: number[][]) {
   };
 }
 
-function decodeAnchors(...overrides: Parameters<typeof buildAnchor>[0][]) {
+type AnchorOverrides = Parameters<typeof buildAnchor>[0];
+
+function buildPass(...overrides: AnchorOverrides[]) {
   const anchors = overrides.map(buildAnchor);
   const outputs = {
     category_scores: buildTensor(anchors.map(anchor => anchor.categoryScores)),
     subtype_scores: buildTensor(anchors.map(anchor => anchor.subtypeScores)),
     boxes: buildTensor(anchors.map(anchor => anchor.edges)),
   };
-  return decodeDetections(outputs, INPUT_SIZE, SETTINGS);
+  return { inputSize: INPUT_SIZE, isMirrored: false, outputs };
+}
+
+function decodeAnchors(...overrides: AnchorOverrides[]) {
+  return decodeDetections([buildPass(...overrides)], INPUT_SIZE, SETTINGS);
 }
 
 test("applies each category's own confidence threshold", () => {
@@ -111,4 +117,26 @@ test('clips a box to the frame', () => {
 
 test('drops a box that lies outside the frame', () => {
   expect(decodeAnchors({ pothole: 0.5, edges: [101, 0, 110, 10] })).toEqual([]);
+});
+
+test("scales a box from the model's input to the frame", () => {
+  const [detection] = decodeDetections(
+    [buildPass({ pothole: 0.5, edges: [10, 10, 20, 20] })],
+    { width: 400, height: 200 },
+    SETTINGS,
+  );
+
+  expect(detection.box).toEqual({ x: 40, y: 20, width: 40, height: 20 });
+});
+
+test('flips the box of a mirrored pass back', () => {
+  const pass = buildPass({ pothole: 0.5, edges: [10, 10, 20, 20] });
+
+  const [detection] = decodeDetections(
+    [{ ...pass, isMirrored: true }],
+    INPUT_SIZE,
+    SETTINGS,
+  );
+
+  expect(detection.box).toEqual({ x: 80, y: 10, width: 10, height: 10 });
 });

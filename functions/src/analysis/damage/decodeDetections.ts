@@ -2,14 +2,17 @@ import type { DamageClassName } from '@kerbline/contract';
 import {
   clipBox,
   computeArea,
-  suppressNonMaxima,
+  scaleBox,
   type ImageSize,
+  type PixelBox,
   type ScoredBox,
 } from '../image/boxes';
 import type { ModelTensor } from '../image/onnxSession';
 import type { DamageModelSettings } from './damageModelSettings';
+import { fuseCandidates, type Candidate } from './fuseCandidates';
 
-const MAX_SAME_CATEGORY_IOU = 0.4;
+/** Anchors under this confidence have no influence on any detection. */
+const MIN_CANDIDATE_CONFIDENCE = 0.03;
 /** The training labels have one code for potholes and lost surface; size tells them apart. */
 const MAX_POTHOLE_FRAME_FRACTION = 0.04;
 
@@ -19,34 +22,50 @@ export interface DamageDetection extends ScoredBox {
   isPossible: boolean;
 }
 
-/** `category_scores`, `subtype_scores` and `boxes`, each with one row per anchor. */
-type ModelOutputs = Record<string, ModelTensor>;
-
-interface Candidate extends ScoredBox {
-  subtypeIndex: number;
+/** One run of the model on a resized copy of the frame. */
+export interface ModelPass {
+  inputSize: ImageSize;
+  isMirrored: boolean;
+  /** `category_scores`, `subtype_scores` and `boxes`, each with one row per anchor. */
+  outputs: Record<string, ModelTensor>;
 }
 
 function getRow({ data, dims }: ModelTensor, rowIndex: number): Float32Array {
   return data.subarray(rowIndex * dims[1], (rowIndex + 1) * dims[1]);
 }
 
+function getFrameBox(
+  { inputSize, isMirrored, outputs }: ModelPass,
+  anchorIndex: number,
+  frameSize: ImageSize,
+): PixelBox {
+  const [left, top, right, bottom] = getRow(outputs.boxes, anchorIndex);
+  const inputBox = {
+    x: isMirrored ? inputSize.width - right : left,
+    y: top,
+    width: right - left,
+    height: bottom - top,
+  };
+  const scaleX = frameSize.width / inputSize.width;
+  const scaleY = frameSize.height / inputSize.height;
+  return clipBox(scaleBox(inputBox, scaleX, scaleY), frameSize);
+}
+
 function findCandidates(
-  outputs: ModelOutputs,
-  inputSize: ImageSize,
+  pass: ModelPass,
   categoryIndex: number,
-  minConfidence: number,
+  frameSize: ImageSize,
 ): Candidate[] {
-  const { data: scores, dims } = outputs.category_scores;
+  const { data: scores, dims } = pass.outputs.category_scores;
   const [anchorCount, categoryCount] = dims;
   const candidates: Candidate[] = [];
   for (let anchorIndex = 0; anchorIndex < anchorCount; anchorIndex++) {
     const confidence = scores[anchorIndex * categoryCount + categoryIndex];
-    if (confidence >= minConfidence) {
-      const [x, y, right, bottom] = getRow(outputs.boxes, anchorIndex);
-      const subtypeScores = getRow(outputs.subtype_scores, anchorIndex);
+    if (confidence >= MIN_CANDIDATE_CONFIDENCE) {
+      const subtypeScores = getRow(pass.outputs.subtype_scores, anchorIndex);
       candidates.push({
         confidence,
-        box: clipBox({ x, y, width: right - x, height: bottom - y }, inputSize),
+        box: getFrameBox(pass, anchorIndex, frameSize),
         subtypeIndex: subtypeScores.indexOf(Math.max(...subtypeScores)),
       });
     }
@@ -54,13 +73,13 @@ function findCandidates(
   return candidates.filter(({ box }) => computeArea(box) > 0);
 }
 
-/** Turns the model's outputs into detections, with boxes in the pixels of the model's input. */
+/** Combines the passes over one frame into detections, with boxes in the pixels of `frameSize`. */
 export function decodeDetections(
-  outputs: ModelOutputs,
-  inputSize: ImageSize,
+  passes: readonly ModelPass[],
+  frameSize: ImageSize,
   settings: DamageModelSettings,
 ): DamageDetection[] {
-  const maxPotholeArea = MAX_POTHOLE_FRAME_FRACTION * computeArea(inputSize);
+  const maxPotholeArea = MAX_POTHOLE_FRAME_FRACTION * computeArea(frameSize);
   return settings.categories.flatMap(({ name, minConfidence }, index) => {
     function getClassName({ box, subtypeIndex }: Candidate): DamageClassName {
       if (name === 'faded_marking') {
@@ -70,17 +89,17 @@ export function decodeDetections(
       return isBreakup ? 'surface_breakup' : name;
     }
 
-    const candidates = findCandidates(outputs, inputSize, index, minConfidence);
-    return suppressNonMaxima(candidates, MAX_SAME_CATEGORY_IOU).map(
-      candidate => {
-        const className = getClassName(candidate);
-        return {
-          className,
-          confidence: candidate.confidence,
-          box: candidate.box,
-          isPossible: settings.possibleClassNames.includes(className),
-        };
-      },
+    const candidatesByPass = passes.map(pass =>
+      findCandidates(pass, index, frameSize),
     );
+    return fuseCandidates(candidatesByPass, minConfidence).map(candidate => {
+      const className = getClassName(candidate);
+      return {
+        className,
+        confidence: candidate.confidence,
+        box: candidate.box,
+        isPossible: settings.possibleClassNames.includes(className),
+      };
+    });
   });
 }

@@ -35,6 +35,11 @@ export async function resizeImage(
   return { pixels, width, height };
 }
 
+/** Flips `image` left to right. */
+export async function mirrorImage(image: RgbImage): Promise<RgbImage> {
+  return { ...image, pixels: await createSharp(image).flop().raw().toBuffer() };
+}
+
 /** Encodes `image` as a JPEG without metadata. */
 export function encodeJpeg(image: RgbImage): Promise<Buffer> {
   return createSharp(image).jpeg({ quality: 80 }).toBuffer();

@@ -28,13 +28,13 @@ function getWorkerBundle(): OutputFile {
   return bundle;
 }
 
-async function requestPixels(cameraM: number): Promise<Uint8ClampedArray> {
+async function requestPixels(cameraM: number): Promise<Buffer> {
   worker ??= new Worker(getWorkerBundle().text, { eval: true });
   worker.ref();
   worker.postMessage(cameraM);
   const [pixels] = await once(worker, 'message');
   worker.unref();
-  return pixels;
+  return Buffer.from(pixels);
 }
 
 /** Frames are cached on disk under the hash of the code that draws them. */

@@ -18,7 +18,8 @@ const reactNativeProject = {
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
 };
 
-// `emulator` and `acceptance` need the Firebase emulators; `npm run test:emulator` starts them.
+// The `emulator` project and the acceptance tests need the emulators, which `npm run test:emulator` starts.
+// The acceptance tests belong to `native`, because Jest transforms React Native again for each project.
 module.exports = {
   testTimeout: 120000,
   // The default leaves one core idle, which halves the speed on a 2-core machine.
@@ -36,7 +37,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/{src,dev}/**/*.test.tsx',
         '<rootDir>/src/platform/**/*.test.ts',
-        '<rootDir>/__tests__/release/**/*.test.tsx',
+        '<rootDir>/__tests__/{acceptance,release}/**/*.test.tsx',
       ],
     },
     {
@@ -45,11 +46,6 @@ module.exports = {
       testMatch: [
         '<rootDir>/__tests__/{rules,functions,integration}/**/*.test.ts',
       ],
-    },
-    {
-      ...reactNativeProject,
-      displayName: 'acceptance',
-      testMatch: ['<rootDir>/__tests__/acceptance/**/*.test.tsx'],
     },
     {
       ...nodeProject,

@@ -5,9 +5,10 @@ import { buildBackendEnvironment } from '../backend/backendEnvironment';
 import { startBackend } from '../backend/startBackend';
 import { reportScriptError } from '../backend/startupError';
 
+const ALL_TESTS_PATTERN = '__tests__/(acceptance|functions|integration|rules)/';
 const FAILURE_LOG_PATH = 'emulators-debug.log';
 
-/** Runs the Jest projects that need a backend. `jestArguments` can select files. */
+/** Runs the tests that need a backend, or those that `jestArguments` select. */
 async function runEmulatorTests(jestArguments: string[]): Promise<void> {
   const backend = await startBackend({ ports: 'free' });
   try {
@@ -17,9 +18,9 @@ async function runEmulatorTests(jestArguments: string[]): Promise<void> {
         require.resolve('jest/bin/jest'),
         '--selectProjects',
         'emulator',
-        'acceptance',
+        'native',
         '--runInBand',
-        ...jestArguments,
+        ...(jestArguments.length > 0 ? jestArguments : [ALL_TESTS_PATTERN]),
       ],
       {
         env: { ...process.env, ...buildBackendEnvironment(backend.addresses) },

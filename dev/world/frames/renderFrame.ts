@@ -6,6 +6,7 @@ import { mkdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
+import { createSerialQueue } from '../../../src/utils/serialQueue';
 import { FRAME_HEIGHT, FRAME_WIDTH, LOOP_LENGTH_M } from './projection';
 
 const CACHE_DIRECTORY = path.resolve(__dirname, '../../../.dev/frames');
@@ -13,7 +14,7 @@ const JPEG_QUALITY = 72;
 
 let bundle: OutputFile | undefined;
 let worker: Worker | undefined;
-let latestRequest: Promise<unknown> = Promise.resolve();
+const enqueueRequest = createSerialQueue();
 const jpegByPosition = new Map<number, Promise<Buffer>>();
 
 /** Under tsx every call to another module passes a getter; in a bundle V8 inlines the per-pixel calls. */
@@ -45,8 +46,7 @@ async function loadJpeg(cameraM: number): Promise<Buffer> {
   );
   const filePath = path.join(directory, `${cameraM}.jpg`);
   if (!existsSync(filePath)) {
-    const request = latestRequest.then(() => requestPixels(cameraM));
-    latestRequest = request;
+    const request = enqueueRequest(() => requestPixels(cameraM));
     const raw = {
       width: FRAME_WIDTH,
       height: FRAME_HEIGHT,

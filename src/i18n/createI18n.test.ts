@@ -1,4 +1,5 @@
-import { resolveLanguage } from './createI18n';
+import { createStore } from 'zustand/vanilla';
+import { createI18n, resolveLanguage } from './createI18n';
 import { de } from './de';
 import { en } from './en';
 
@@ -29,3 +30,14 @@ test.each([
     expect(resolveLanguage(setting, locales)).toBe(expected);
   },
 );
+
+test.each([
+  ['en-GB', '8,368 orders'],
+  ['de-DE', '8.368 Aufträge'],
+  ['de-AT', '8\u00a0368 Aufträge'],
+])('a count follows the locale %s', (locale, expectedText) => {
+  const settings = createStore(() => ({ language: 'system' }));
+  const i18n = createI18n(settings, [locale]);
+
+  expect(i18n.t('workOrders:orderCount', { count: 8368 })).toBe(expectedText);
+});

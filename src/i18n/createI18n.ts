@@ -17,6 +17,15 @@ export function resolveLanguage(
   return supportedLanguages[0] ?? 'en';
 }
 
+/** The language with the phone's region, which decides the formats of numbers and dates. */
+export function resolveLocale(
+  setting: DeviceSettings['language'],
+  deviceLocales: string[],
+): string {
+  const language = resolveLanguage(setting, deviceLocales);
+  return deviceLocales.find(locale => locale.startsWith(language)) ?? language;
+}
+
 /** Creates an i18next instance that follows the language setting. */
 export function createI18n(
   settings: SettingsStore,
@@ -25,7 +34,7 @@ export function createI18n(
   const instance = createInstance();
   void instance.init({
     resources: { en, de },
-    lng: resolveLanguage(settings.getState().language, deviceLocales),
+    lng: resolveLocale(settings.getState().language, deviceLocales),
     fallbackLng: 'en',
     defaultNS: 'common',
     initAsync: false,
@@ -34,7 +43,7 @@ export function createI18n(
   });
   settings.subscribe(({ language }, previousSettings) => {
     if (language !== previousSettings.language) {
-      void instance.changeLanguage(resolveLanguage(language, deviceLocales));
+      void instance.changeLanguage(resolveLocale(language, deviceLocales));
     }
   });
   return instance;

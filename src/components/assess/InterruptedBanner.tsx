@@ -10,7 +10,7 @@ export function InterruptedBanner({
   inspection: Inspection;
 }): ReactElement {
   const { t } = useTranslation(['assess', 'uploads']);
-  const { formatDistance, formatNumber } = useFormatters();
+  const { formatDistance } = useFormatters();
   return (
     <Banner
       tone="warning"
@@ -20,7 +20,6 @@ export function InterruptedBanner({
         name: name ?? t('uploads:unnamed'),
         distance: formatDistance(distanceM),
         count: imageCount,
-        formattedCount: formatNumber(imageCount),
       })}
     />
   );

@@ -21,7 +21,6 @@ interface InspectionProps {
 
 function useFailureMessage(inspection: LocalInspection): string {
   const { t } = useTranslation('uploads');
-  const { formatNumber } = useFormatters();
   const count = inspection.imageCount - useUploadedCount(inspection);
   const failure = inspection.uploadFailure ?? 'exhausted';
   if (isUploadConfirmed(inspection)) {
@@ -30,9 +29,7 @@ function useFailureMessage(inspection: LocalInspection): string {
   if (failure !== 'exhausted') {
     return t(`notes.${failure}`);
   }
-  return count === 0
-    ? t('notes.unconfirmed')
-    : t('notes.exhausted', { count, formattedCount: formatNumber(count) });
+  return count === 0 ? t('notes.unconfirmed') : t('notes.exhausted', { count });
 }
 
 function FailureNote({ inspection }: InspectionProps): ReactElement {
@@ -63,7 +60,7 @@ function FailureNote({ inspection }: InspectionProps): ReactElement {
 /** What the status chip does not say: a failure with its remedy, lost images and gaps. */
 export function InspectionNotes({ inspection }: InspectionProps): ReactElement {
   const { t } = useTranslation('uploads');
-  const { formatNumber, formatPercent } = useFormatters();
+  const { formatPercent } = useFormatters();
   const { status, lostCount: count = 0 } = inspection;
   return (
     <>
@@ -81,7 +78,7 @@ export function InspectionNotes({ inspection }: InspectionProps): ReactElement {
       )}
       {count > 0 && (
         <Typography variant="caption" color="warning">
-          {t('notes.lost', { count, formattedCount: formatNumber(count) })}
+          {t('notes.lost', { count })}
         </Typography>
       )}
       {status === 'failed' && <FailureNote inspection={inspection} />}

@@ -21,7 +21,7 @@ interface InspectionRowProps {
 export const InspectionRow = memo(
   ({ inspection, onOpenMenu }: InspectionRowProps): ReactElement => {
     const { t } = useTranslation('uploads');
-    const { formatDateTime, formatDistance, formatNumber } = useFormatters();
+    const { formatDateTime, formatDistance } = useFormatters();
     const { isNarrow } = useLayout();
     const { open } = useInspectionActions();
     const status = t(`statuses.${useDisplayedStatus(inspection)}`);
@@ -29,10 +29,7 @@ export const InspectionRow = memo(
     const date = formatDateTime(inspection.startedAt);
     const extent = [
       formatDistance(inspection.distanceM),
-      t('images', {
-        count: inspection.imageCount,
-        formattedCount: formatNumber(inspection.imageCount),
-      }),
+      t('images', { count: inspection.imageCount }),
     ];
     return (
       <Card style={styles.card}>

@@ -40,7 +40,7 @@ export function UploadBar(): ReactElement | null {
 
   function getDetail(): string | null {
     if (!isOpen) {
-      return t('images', { count, formattedCount: formatNumber(count) });
+      return t('images', { count });
     }
     if (count === 0) {
       return t('confirming');

@@ -69,10 +69,9 @@ export const assess: typeof english = {
   chargerDisconnectedAt: 'Kein Ladekabel: Akku {{level}}',
   interrupted: {
     title: 'Aufnahme unterbrochen',
-    saved_one:
-      '{{name}}: {{distance}} und {{formattedCount}} Bild sind sicher.',
+    saved_one: '{{name}}: {{distance}} und {{count, number}} Bild sind sicher.',
     saved_other:
-      '{{name}}: {{distance}} und {{formattedCount}} Bilder sind sicher.',
+      '{{name}}: {{distance}} und {{count, number}} Bilder sind sicher.',
     finish: 'Beenden',
   },
   recording: 'Aufnahme',

@@ -167,11 +167,11 @@ export const results: typeof english = {
   export: {
     action: 'Exportieren',
     segmentsTitle: 'Abschnitte exportieren',
-    segmentCount_one: '{{formattedCount}} Abschnitt',
-    segmentCount_other: '{{formattedCount}} Abschnitte',
+    segmentCount_one: '{{count, number}} Abschnitt',
+    segmentCount_other: '{{count, number}} Abschnitte',
     ordersTitle: 'Aufträge exportieren',
-    orderCount_one: '{{formattedCount}} Auftrag aus dieser Liste',
-    orderCount_other: '{{formattedCount}} Aufträge aus dieser Liste',
+    orderCount_one: '{{count, number}} Auftrag aus dieser Liste',
+    orderCount_other: '{{count, number}} Aufträge aus dieser Liste',
     geojson: 'Für QGIS, ArcGIS und andere Kartenprogramme',
     csv: 'Für Excel und andere Tabellenprogramme',
     failed:

@@ -1,8 +1,8 @@
 import type { uploads as english } from '../en/uploads';
 
 export const uploads: typeof english = {
-  images_one: '{{formattedCount}}\u00a0Bild',
-  images_other: '{{formattedCount}}\u00a0Bilder',
+  images_one: '{{count, number}}\u00a0Bild',
+  images_other: '{{count, number}}\u00a0Bilder',
   progress_one: '{{sent}} von {{total}} Bild, {{percent}}',
   progress_other: '{{sent}} von {{total}} Bildern, {{percent}}',
   progressLabel: 'Fortschritt des Uploads',
@@ -42,9 +42,9 @@ export const uploads: typeof english = {
     analyzing: 'Die Bilder werden anonymisiert und bewertet.',
     analysisFailed: 'Die Auswertung brach ab. Ihr Upload ist sicher.',
     exhausted_one:
-      '{{formattedCount}} Bild wurde nicht hochgeladen. Es ist auf diesem Telefon sicher.',
+      '{{count, number}} Bild wurde nicht hochgeladen. Es ist auf diesem Telefon sicher.',
     exhausted_other:
-      '{{formattedCount}} Bilder wurden nicht hochgeladen. Sie sind auf diesem Telefon sicher.',
+      '{{count, number}} Bilder wurden nicht hochgeladen. Sie sind auf diesem Telefon sicher.',
     unconfirmed:
       'Der Upload wurde nicht bestätigt. Die Bilder sind auf diesem Telefon sicher.',
     refused:
@@ -52,9 +52,9 @@ export const uploads: typeof english = {
     damaged:
       'Einige Positionen sind nicht lesbar. Die Bilder bleiben auf diesem Telefon. Wiederholen sendet alle mit Position.',
     lost_one:
-      '{{formattedCount}} Bild fehlte auf dem Telefon oder war beschädigt und wurde ausgelassen.',
+      '{{count, number}} Bild fehlte auf dem Telefon oder war beschädigt und wurde ausgelassen.',
     lost_other:
-      '{{formattedCount}} Bilder fehlten auf dem Telefon oder waren beschädigt und wurden ausgelassen.',
+      '{{count, number}} Bilder fehlten auf dem Telefon oder waren beschädigt und wurden ausgelassen.',
   },
   menu: {
     label: 'Optionen für {{name}}',

@@ -39,8 +39,8 @@ export const workOrders: typeof english = {
     assignee: 'Zuständig',
   },
   members: { you: 'Sie', unknown: 'Ein Teammitglied', nobody: 'Niemand' },
-  orderCount_one: '{{formattedCount}} Auftrag',
-  orderCount_other: '{{formattedCount}} Aufträge',
+  orderCount_one: '{{count, number}} Auftrag',
+  orderCount_other: '{{count, number}} Aufträge',
   saveFailed:
     'Das Speichern ist fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
   list: {
@@ -75,8 +75,8 @@ export const workOrders: typeof english = {
     mineOnly: 'Nur meine',
     mineOnlyDescription: 'Von mir angelegt oder mir zugewiesen',
     reset: 'Zurücksetzen',
-    show_one: '{{formattedCount}} Auftrag anzeigen',
-    show_other: '{{formattedCount}} Aufträge anzeigen',
+    show_one: '{{count, number}} Auftrag anzeigen',
+    show_other: '{{count, number}} Aufträge anzeigen',
   },
   sort: {
     title: 'Sortieren nach',

@@ -67,9 +67,9 @@ export const assess = {
   chargerDisconnectedAt: 'Charger not connected: battery {{level}}',
   interrupted: {
     title: 'Recording was interrupted',
-    saved_one: '{{name}}: {{distance}} and {{formattedCount}} image are safe.',
+    saved_one: '{{name}}: {{distance}} and {{count, number}} image are safe.',
     saved_other:
-      '{{name}}: {{distance}} and {{formattedCount}} images are safe.',
+      '{{name}}: {{distance}} and {{count, number}} images are safe.',
     finish: 'Finish',
   },
   recording: 'Recording',

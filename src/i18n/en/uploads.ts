@@ -1,6 +1,6 @@
 export const uploads = {
-  images_one: '{{formattedCount}}\u00a0image',
-  images_other: '{{formattedCount}}\u00a0images',
+  images_one: '{{count, number}}\u00a0image',
+  images_other: '{{count, number}}\u00a0images',
   progress_one: '{{sent}} of {{total}} image, {{percent}}',
   progress_other: '{{sent}} of {{total}} images, {{percent}}',
   progressLabel: 'Upload progress',
@@ -40,9 +40,9 @@ export const uploads = {
     analyzing: 'The images are being anonymized and rated.',
     analysisFailed: 'The analysis did not finish. Your upload is safe.',
     exhausted_one:
-      '{{formattedCount}} image did not upload. It is safe on this phone.',
+      '{{count, number}} image did not upload. It is safe on this phone.',
     exhausted_other:
-      '{{formattedCount}} images did not upload. They are safe on this phone.',
+      '{{count, number}} images did not upload. They are safe on this phone.',
     unconfirmed:
       'The upload was not confirmed. The images are safe on this phone.',
     refused:
@@ -50,9 +50,9 @@ export const uploads = {
     damaged:
       'Some positions could not be read. The images stay on this phone. Retry sends those with a position.',
     lost_one:
-      '{{formattedCount}} image was missing or damaged on the phone and was left out.',
+      '{{count, number}} image was missing or damaged on the phone and was left out.',
     lost_other:
-      '{{formattedCount}} images were missing or damaged on the phone and were left out.',
+      '{{count, number}} images were missing or damaged on the phone and were left out.',
   },
   menu: {
     label: 'Options for {{name}}',

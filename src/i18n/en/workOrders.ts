@@ -32,8 +32,8 @@ export const workOrders = {
     assignee: 'Assigned to',
   },
   members: { you: 'You', unknown: 'A colleague', nobody: 'Nobody' },
-  orderCount_one: '{{formattedCount}} order',
-  orderCount_other: '{{formattedCount}} orders',
+  orderCount_one: '{{count, number}} order',
+  orderCount_other: '{{count, number}} orders',
   saveFailed: 'This could not be saved. Free some storage and try again.',
   list: {
     create: 'New work order',
@@ -67,8 +67,8 @@ export const workOrders = {
     mineOnly: 'Mine only',
     mineOnlyDescription: 'Created by or assigned to me',
     reset: 'Reset',
-    show_one: 'Show {{formattedCount}} order',
-    show_other: 'Show {{formattedCount}} orders',
+    show_one: 'Show {{count, number}} order',
+    show_other: 'Show {{count, number}} orders',
   },
   sort: {
     title: 'Sort by',

@@ -7,7 +7,6 @@ import {
 } from '../../../services/export/shareTable';
 import { buildWorkOrderTable } from '../../../services/export/workOrderTable';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
-import { useOrderCountOptions } from '../../workOrders/useOrderCountOptions';
 import { ExportButton } from './ExportButton';
 
 export function ExportOrdersButton({
@@ -16,7 +15,6 @@ export function ExportOrdersButton({
   entries: readonly WorkOrderEntry[];
 }): ReactElement {
   const { t } = useTranslation(['results', 'common']);
-  const getCountOptions = useOrderCountOptions();
   const { context, roads } = useUserServices();
 
   function exportOrders(format: ExportFormat): Promise<void> {
@@ -31,7 +29,7 @@ export function ExportOrdersButton({
   return (
     <ExportButton
       title={t('export.ordersTitle')}
-      subtitle={t('export.orderCount', getCountOptions(entries.length))}
+      subtitle={t('export.orderCount', { count: entries.length })}
       isDisabled={entries.length === 0}
       onExport={exportOrders}
     />

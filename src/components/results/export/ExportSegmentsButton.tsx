@@ -1,7 +1,6 @@
 import type { Inspection } from '@kerbline/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useSegmentLines } from '../../../hooks/useResults';
 import { useUserServices } from '../../../hooks/useServices';
 import { buildSegmentTable } from '../../../services/export/segmentTable';
@@ -14,16 +13,12 @@ export function ExportSegmentsButton({
   inspection: Inspection;
 }): ReactElement {
   const { t } = useTranslation('results');
-  const { formatNumber } = useFormatters();
   const { context, roads } = useUserServices();
   const lines = useSegmentLines(inspection).value ?? [];
   return (
     <ExportButton
       title={t('export.segmentsTitle')}
-      subtitle={t('export.segmentCount', {
-        count: lines.length,
-        formattedCount: formatNumber(lines.length),
-      })}
+      subtitle={t('export.segmentCount', { count: lines.length })}
       isDisabled={lines.length === 0}
       onExport={format =>
         shareTable(context, buildSegmentTable(inspection, lines, roads), {

@@ -17,7 +17,6 @@ import { spacing } from '../../../theme';
 import { Chip, Field, Sheet, SwitchRow, type Option } from '../../common';
 import { ButtonRow } from '../ButtonRow';
 import { CATEGORY_ICONS } from '../categoryIcons';
-import { useOrderCountOptions } from '../useOrderCountOptions';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -71,7 +70,6 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation('workOrders');
-  const getCountOptions = useOrderCountOptions();
   const { view } = useUserServices().workOrders;
   const filter = useStore(view, state => state.filter);
   const changeFilter = (changes: Partial<WorkOrderFilter>): void =>
@@ -123,7 +121,7 @@ export function FilterSheet({
             onPress: () => changeFilter(EMPTY_FILTER),
           },
           {
-            label: t('filter.show', getCountOptions(matchCount)),
+            label: t('filter.show', { count: matchCount }),
             onPress: onClose,
           },
         ]}

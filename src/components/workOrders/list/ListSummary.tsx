@@ -18,7 +18,6 @@ import {
   Typography,
   type IconName,
 } from '../../common';
-import { useOrderCountOptions } from '../useOrderCountOptions';
 
 const TIME_REFRESH_INTERVAL_MS = 30_000;
 
@@ -78,7 +77,6 @@ export function ListSummary({
   onPositionNeeded,
 }: ListSummaryProps): ReactElement {
   const { t } = useTranslation('workOrders');
-  const getCountOptions = useOrderCountOptions();
   const { view } = useUserServices().workOrders;
   const sortOrder = useStore(view, state => state.sortOrder);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -107,7 +105,7 @@ export function ListSummary({
           color="onSurfaceVariant"
           style={styles.text}
         >
-          {`${t('orderCount', getCountOptions(orderCount))} · ${sortSummary}`}
+          {`${t('orderCount', { count: orderCount })} · ${sortSummary}`}
         </Typography>
         <Icon name="chevron-down" size={10} color="onSurfaceVariant" />
       </Touchable>

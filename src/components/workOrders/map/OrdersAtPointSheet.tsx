@@ -5,7 +5,6 @@ import { useHeldValue } from '../../../hooks/useHeldValue';
 import { sortEntries } from '../../../services/workOrders/workOrderQuery';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 import { Button, Sheet } from '../../common';
-import { useOrderCountOptions } from '../useOrderCountOptions';
 import { WorkOrderRow } from '../WorkOrderRow';
 
 /** Imported data can put hundreds of orders on one placeholder position. */
@@ -26,7 +25,6 @@ export function OrdersAtPointSheet({
   onClose,
 }: OrdersAtPointSheetProps): ReactElement {
   const { t } = useTranslation('workOrders');
-  const getCountOptions = useOrderCountOptions();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const shownEntries = useHeldValue(entries, entries === null);
   const rows = useMemo(
@@ -48,7 +46,7 @@ export function OrdersAtPointSheet({
     <Sheet
       isVisible={entries !== null}
       title={t('map.atThisPoint', {
-        orders: t('orderCount', getCountOptions(rows.length)),
+        orders: t('orderCount', { count: rows.length }),
       })}
       onClose={closeSheet}
     >

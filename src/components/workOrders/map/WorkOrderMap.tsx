@@ -25,7 +25,6 @@ import { radii, sizes, spacing } from '../../../theme';
 import { Banner, RoundButton, ThemedMap } from '../../common';
 import { CreateButton } from '../list/CreateButton';
 import type { WorkOrderViewProps } from '../list/WorkOrderList';
-import { useOrderCountOptions } from '../useOrderCountOptions';
 import { WorkOrderRow } from '../WorkOrderRow';
 import {
   buildOrdersTarget,
@@ -52,7 +51,6 @@ export function WorkOrderMap({
   onPositionNeeded,
 }: WorkOrderViewProps): ReactElement {
   const { t } = useTranslation('workOrders');
-  const getCountOptions = useOrderCountOptions();
   const { isLandscape } = useLayout();
   const mapRef = useRef<MapHandle>(null);
   const [initialTarget] = useState(
@@ -115,7 +113,7 @@ export function WorkOrderMap({
   function buildMarker(cluster: Cluster): MapMarker {
     const priority = t(`priorities.${cluster.priority}`);
     if (cluster.entries.length > 1) {
-      const orders = t('orderCount', getCountOptions(cluster.entries.length));
+      const orders = t('orderCount', { count: cluster.entries.length });
       return {
         ...buildClusterMarker(cluster),
         accessibilityLabel: t('map.cluster', { orders, priority }),

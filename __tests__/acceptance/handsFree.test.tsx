@@ -3,15 +3,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
-import { pairButton, speakWords } from '../support/handsFreeActions';
-import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/surveyActions';
 import {
   fillField,
-  openWorkOrder,
-  openWorkOrdersTab,
+  pressButton,
   pressControl,
-} from '../support/workOrderActions';
+} from '../support/controlActions';
+import { pairButton, speakWords } from '../support/handsFreeActions';
+import { renderApp } from '../support/renderApp';
+import { openWorkOrder, openWorkOrdersTab } from '../support/workOrderActions';
 
 const VOICE_NOTE_PATH = join(__dirname, '../../dev/fixtures/voice-note.wav');
 

@@ -11,9 +11,10 @@ import { seedRoads } from '../../dev/seed/roads';
 import { storeSampleResults } from '../../dev/seed/storeSampleResults';
 import { renderFrame } from '../../dev/world/frames/renderFrame';
 import { getTownLoop, TOWN_CENTER } from '../../dev/world/town';
+import { pressButton } from '../support/controlActions';
 import { countMapOverlays, moveMap, pressMap } from '../support/mapActions';
 import { renderApp } from '../support/renderApp';
-import { pressButton, recordInspection } from '../support/surveyActions';
+import { recordInspection } from '../support/surveyActions';
 
 // The real SDK, with its reads recorded.
 jest.mock('firebase/firestore', () => {

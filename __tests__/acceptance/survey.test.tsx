@@ -5,10 +5,10 @@ import { fetchSignInCode } from '../../dev/backend/inboxClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
 import { TOWN_CENTER } from '../../dev/world/town';
 import { listInspections } from '../../src/services/inspections/inspections';
+import { pressButton } from '../support/controlActions';
 import { launchPhone, renderApp } from '../support/renderApp';
 import {
   addInspection,
-  pressButton,
   recordInspection,
   startRecording,
 } from '../support/surveyActions';

@@ -6,15 +6,17 @@ import { buildSampleJpeg } from '../../dev/fakes/sampleJpeg';
 import { editWorkOrderAsWebSystem } from '../../dev/seed/workOrders';
 import { CITY_CENTER } from '../../dev/workOrders/fixtures';
 import { lightColors } from '../../src/theme';
-import { launchPhone, renderApp } from '../support/renderApp';
-import { storeWorkOrder } from '../support/storeWorkOrder';
-import { pressButton } from '../support/surveyActions';
 import {
   fillField,
+  pressButton,
+  pressControl,
+} from '../support/controlActions';
+import { launchPhone, renderApp } from '../support/renderApp';
+import { storeWorkOrder } from '../support/storeWorkOrder';
+import {
   listShownTitles,
   openWorkOrder,
   openWorkOrdersTab,
-  pressControl,
 } from '../support/workOrderActions';
 
 /** Covers a function's cold start in the emulator. */

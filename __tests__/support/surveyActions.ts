@@ -1,11 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { SimulatedPhone } from '../../dev/simulator/SimulatedPhone';
 import { storeInspection } from '../../dev/survey/storeInspection';
 import type { LocalInspection } from '../../src/services/inspections/localInspection';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './controlActions';
 
 export async function startRecording() {
   await pressButton('Start');

@@ -1,19 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { SimulatedPhone } from '../../dev/simulator/SimulatedPhone';
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressButton, pressControl } from './controlActions';
 
 export const openWorkOrdersTab = () => pressControl('tab', 'Work Orders');
 
 /** Rows and pins are both labelled with the title, followed by the priority. */
 export const openWorkOrder = (title: string) =>
-  pressControl('button', new RegExp(`^${title}, \\w+ priority`));
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+  pressButton(new RegExp(`^${title}, \\w+ priority`));
 
 export function listOrders(phone: SimulatedPhone) {
   return phone.user.workOrders.getEntries().map(entry => entry.order);

@@ -1,14 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../__tests__/support/controlActions';
 import {
   pairButton,
   speakWords,
 } from '../../__tests__/support/handsFreeActions';
 import { renderOfflineApp } from '../../__tests__/support/renderApp';
-import { pressButton } from '../../__tests__/support/surveyActions';
-import {
-  fillField,
-  openWorkOrdersTab,
-} from '../../__tests__/support/workOrderActions';
+import { openWorkOrdersTab } from '../../__tests__/support/workOrderActions';
 
 async function openEditorByButton(connection) {
   const phone = await pairButton(await renderOfflineApp());

@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../__tests__/support/renderApp';
-import { pressButton } from '../../../__tests__/support/surveyActions';
 
 async function openSheet() {
   await pressButton(/^Map style/);

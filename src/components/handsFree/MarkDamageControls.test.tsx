@@ -1,15 +1,13 @@
 import { computeDistanceM } from '@kerbline/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { pressButton } from '../../../__tests__/support/controlActions';
 import {
   pairButton,
   speakWords,
 } from '../../../__tests__/support/handsFreeActions';
 import { renderOfflineApp } from '../../../__tests__/support/renderApp';
-import {
-  pressButton,
-  startRecording,
-} from '../../../__tests__/support/surveyActions';
+import { startRecording } from '../../../__tests__/support/surveyActions';
 import { listOrders } from '../../../__tests__/support/workOrderActions';
 
 const DEFAULT_WINDOW = Dimensions.get('window');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../__tests__/support/renderApp';
-import { pressButton } from '../../../__tests__/support/surveyActions';
 
 function renderWithStoredSettings(storedText) {
   return renderOfflineApp({

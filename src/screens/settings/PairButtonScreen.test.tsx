@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../__tests__/support/controlActions';
 import { pairButton } from '../../../__tests__/support/handsFreeActions';
 import { renderOfflineApp } from '../../../__tests__/support/renderApp';
-import { pressButton } from '../../../__tests__/support/surveyActions';
 import { SIMULATED_BUTTON_ID } from '../../../dev/simulator/simulatedButtonId';
 import { PAIRING_TIMEOUT_MS } from '../../hooks/useButtonPairing';
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../__tests__/support/controlActions';
 import {
   OFFLINE_PROFILE,
   renderOfflineApp,
 } from '../../../__tests__/support/renderApp';
 import { recordInspection } from '../../../__tests__/support/surveyActions';
-import { pressControl } from '../../../__tests__/support/workOrderActions';
 import { darkColors } from '../../theme';
 
 async function openSettings() {

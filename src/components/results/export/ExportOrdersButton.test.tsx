@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import { pressButton } from '../../../../__tests__/support/surveyActions';
 
 test('the work order export has only the filtered orders', async () => {
   const { platform, user } = await renderOfflineApp();

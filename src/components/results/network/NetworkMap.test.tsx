@@ -1,13 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import {
   listLineColors,
   pressMap,
 } from '../../../../__tests__/support/mapActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import {
-  pressButton,
-  startRecording,
-} from '../../../../__tests__/support/surveyActions';
+import { startRecording } from '../../../../__tests__/support/surveyActions';
 import {
   buildFindings,
   buildSampleResults,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import {
-  pressButton,
   recordInspection,
   startRecording,
 } from '../../../../__tests__/support/surveyActions';

@@ -1,10 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import {
-  pressButton,
-  startRecording,
-} from '../../../../__tests__/support/surveyActions';
+import { startRecording } from '../../../../__tests__/support/surveyActions';
 
 async function renderRecording() {
   const phone = await renderOfflineApp({ device: { os: 'ios' } });

@@ -1,14 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import {
   listLineColors,
   moveMap,
   pressMap,
 } from '../../../../__tests__/support/mapActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import {
-  addInspection,
-  pressButton,
-} from '../../../../__tests__/support/surveyActions';
+import { addInspection } from '../../../../__tests__/support/surveyActions';
 import {
   buildFindings,
   buildSampleResults,

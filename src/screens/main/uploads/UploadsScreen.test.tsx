@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import {
-  addInspection,
-  pressButton,
-} from '../../../../__tests__/support/surveyActions';
+import { addInspection } from '../../../../__tests__/support/surveyActions';
 
 const CONFIRMED = { status: 'uploaded', uploadedAt: 1 };
 const SUMMARY = {

@@ -1,9 +1,11 @@
 import { offsetPosition } from '@kerbline/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import { pressButton } from '../../../../__tests__/support/surveyActions';
 import {
   fillField,
+  pressButton,
+} from '../../../../__tests__/support/controlActions';
+import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
+import {
   listOrders,
   openWorkOrder,
   openWorkOrdersTab,

@@ -1,13 +1,15 @@
 import { offsetPosition } from '@kerbline/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
-import { pressButton } from '../../../../__tests__/support/surveyActions';
 import {
   fillField,
+  pressButton,
+  pressControl,
+} from '../../../../__tests__/support/controlActions';
+import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
+import {
   listShownTitles,
   openWorkOrder,
   openWorkOrdersTab,
-  pressControl,
 } from '../../../../__tests__/support/workOrderActions';
 import {
   ADMIN,

@@ -6,6 +6,7 @@ import type { Gravity } from '../../src/platform/motion/motion';
 import type { NetworkState } from '../../src/platform/network/network';
 import type { Platform } from '../../src/platform/platform';
 import { FakeAudioPlayer, FakeAudioRecorder } from './FakeAudio';
+import { FakeBackButton } from './FakeBackButton';
 import { FakeCamera } from './FakeCamera';
 import { FakeDisk } from './FakeDisk';
 import { FakeFeedback } from './FakeFeedback';
@@ -33,6 +34,7 @@ export interface FakePlatformOptions {
 interface FakeHardware {
   audioPlayer: FakeAudioPlayer;
   audioRecorder: FakeAudioRecorder;
+  backButton: FakeBackButton;
   camera: FakeCamera;
   device: Device;
   disk: FakeDisk;
@@ -74,6 +76,7 @@ function createHardware(
   return {
     audioPlayer: new FakeAudioPlayer(clock),
     audioRecorder: new FakeAudioRecorder(clock, disk),
+    backButton: new FakeBackButton(),
     camera: new FakeCamera(clock, disk, device.os === 'android'),
     device,
     disk,

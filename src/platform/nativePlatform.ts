@@ -1,5 +1,6 @@
 import { createNativeAudioPlayer } from './audio/nativeAudioPlayer';
 import { createNativeAudioRecorder } from './audio/nativeAudioRecorder';
+import { nativeBackButton } from './backButton/nativeBackButton';
 import { createNativeHardwareKeys } from './button/nativeHardwareKeys';
 import { systemClock } from './clock/clock';
 import { createNativeDevice } from './device/nativeDevice';
@@ -32,6 +33,7 @@ export async function createNativePlatform(): Promise<Platform> {
   return {
     audioPlayer: createNativeAudioPlayer(systemClock),
     audioRecorder: createNativeAudioRecorder(),
+    backButton: nativeBackButton,
     clock: systemClock,
     device: createNativeDevice(),
     feedback: createNativeFeedback(),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ReadonlyStore } from '../types/store';
 import type { AudioPlayer, AudioRecorder } from './audio/audio';
+import type { BackButton } from './backButton/backButton';
 import type { HardwareKeys } from './button/hardwareKeys';
 import type { CameraViewProps } from './camera/camera';
 import type { Clock } from './clock/clock';
@@ -24,6 +25,7 @@ import type { FileTransfer } from './transfer/fileTransfer';
 export interface Platform {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  backButton: BackButton;
   clock: Clock;
   device: Device;
   feedback: Feedback;

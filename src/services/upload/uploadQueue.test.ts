@@ -50,7 +50,11 @@ test('gives an attachment the next free slot', async () => {
   const file = await describeFile(phone.platform.files, 'photo.jpg');
   await uploadSixImages();
 
-  void phone.services.uploadQueue.putAttachment('attachment', file);
+  void phone.services.uploadQueue.putAttachment(
+    'attachment',
+    file,
+    new AbortController().signal,
+  );
   await phone.uploadUntil('uploaded');
 
   expect(phone.platform.transfer.sentUrls.slice(9, 12)).toContain(
@@ -59,11 +63,15 @@ test('gives an attachment the next free slot', async () => {
   expect(phone.platform.transfer.maxActiveCount).toBe(3);
 });
 
-test('rejects an attachment while the gate is closed', async () => {
+test('rejects an attachment whose signal is aborted', async () => {
   const file = { path: 'photo.jpg', sha256: '', byteCount: 1 };
 
   await expect(
-    phone.services.uploadQueue.putAttachment('attachment', file),
+    phone.services.uploadQueue.putAttachment(
+      'attachment',
+      file,
+      AbortSignal.abort(),
+    ),
   ).rejects.toMatchObject({ kind: 'unavailable' });
 });
 

@@ -25,8 +25,12 @@ const MAX_ERROR_MESSAGE_LENGTH = 500;
 /** Sends the queued inspections, oldest first, whenever the gate is open. */
 export interface UploadQueue {
   store: ReadonlyStore<UploadProgressState>;
-  /** One attempt, ahead of survey images. Rejects with a BackendError, also when the gate closes. */
-  putAttachment(key: string, file: MediaFile): Promise<void>;
+  /** One attempt, ahead of survey images. Rejects with a BackendError, also when `signal` aborts. */
+  putAttachment(
+    key: string,
+    file: MediaFile,
+    signal: AbortSignal,
+  ): Promise<void>;
   /** Resumes a failed upload, or asks the server to resume a failed analysis. */
   retry(inspectionId: string): Promise<void>;
   dispose(): void;
@@ -158,12 +162,10 @@ export function createUploadQueue(
 
   return {
     store: progress.store,
-    putAttachment(key, file) {
-      const signal = gate.getSignal();
-      return slots.runTransfer('attachment', () =>
+    putAttachment: (key, file, signal) =>
+      slots.runTransfer('attachment', () =>
         context.mediaStore.put(key, file, () => {}, signal),
-      );
-    },
+      ),
     async retry(inspectionId) {
       const inspection = inspections.getInspection(inspectionId);
       if (inspection.status !== 'failed') {

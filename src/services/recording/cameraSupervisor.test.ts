@@ -51,6 +51,20 @@ test('restarts a camera that does not come back after an interruption', async ()
   expect(phone.recording.cameraRestartCount).toBe(1);
 });
 
+test('stays stopped when the test photo of a restart arrives after Stop', async () => {
+  const phone = await startDriving();
+  const { camera } = phone.platform;
+  camera.fault = 'hang';
+  await phone.clock.advanceUntil(() => phone.recording.cameraRestartCount > 0);
+  camera.fault = null;
+  await phone.clock.advanceBy(camera.latencyMs / 2);
+
+  await phone.stopRecording();
+  await phone.clock.advanceBy(camera.latencyMs);
+
+  expect(phone.recording).toBeNull();
+});
+
 test('deletes a photo that arrives after its timeout', async () => {
   const phone = await startDriving();
   phone.platform.camera.latencyMs = 7000;

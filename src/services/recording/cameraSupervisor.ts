@@ -90,7 +90,7 @@ export function createCameraSupervisor(
   async function verifyRestart(restartedSession: CameraSession): Promise<void> {
     const { path } = await requestImage(restartedSession.camera, 'photo');
     discardImage(path);
-    if (path !== null && session === restartedSession) {
+    if (path !== null && isActive && session === restartedSession) {
       isStopped = false;
       updateWatchdog();
       onChange();

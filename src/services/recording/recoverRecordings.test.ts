@@ -78,6 +78,21 @@ test('discards an interrupted recording without images', async () => {
   expect(phone.inspections).toEqual([]);
 });
 
+test('keeps the track of the remaining records when later ones are gone', async () => {
+  await killAfterTwelveImages();
+  const storageId = `captures.${phone.inspections[0].id}`;
+  phone.platform.disk.removeValue(storageId, 'capture.000010');
+  phone.platform.disk.removeValue(storageId, 'capture.000011');
+
+  await restartApp();
+
+  expect(phone.inspections[0]).toMatchObject({
+    uploadFailure: 'damaged',
+    imageCount: 10,
+    trackPolylines: [expect.any(String)],
+  });
+});
+
 test('preserves and reports the images of a recording whose records are gone', async () => {
   await killAfterTwelveImages();
   phone.platform.disk.removeStorage(`captures.${phone.inspections[0].id}`);

@@ -1,13 +1,17 @@
 import { listInspections, type Inspections } from '../inspections/inspections';
 import type { SurveyContext } from '../surveyContext';
-import { openSavedRecording, summarizeRecording } from './savedRecording';
+import {
+  openSavedRecording,
+  restoreTrack,
+  summarizeRecording,
+} from './savedRecording';
 
 async function recoverRecording(
   context: SurveyContext,
   inspections: Inspections,
   inspectionId: string,
 ): Promise<void> {
-  const { files } = context.platform;
+  const { clock, files } = context.platform;
   const saved = openSavedRecording(context, inspectionId);
   const { captureLog, imageCount } = saved;
   inspections.updateInspection(inspectionId, summarizeRecording(saved));
@@ -16,7 +20,9 @@ async function recoverRecording(
   // A second one means that records were lost, and then every file is preserved.
   if (await files.getByteCount(captureLog.getImagePath(imageCount + 1))) {
     context.reportStorageProblem(`captures.${inspectionId}`, 'unreadable');
+    await restoreTrack(saved, clock);
     inspections.updateInspection(inspectionId, {
+      trackPolylines: saved.track.encodeLines(),
       status: 'failed',
       uploadFailure: 'damaged',
     });

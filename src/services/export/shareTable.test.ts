@@ -152,6 +152,14 @@ test('names the file by the words of its title and the local date', async () => 
   });
 });
 
+test('keeps a combining accent of the title in the file name', async () => {
+  const file = await exportTable(buildOrderTable(), 'csv', {
+    title: 'Su\u0308d',
+  });
+
+  expect(file.fileName).toBe('Su\u0308d-2027-01-07.csv');
+});
+
 test('keeps only the latest export on the phone', async () => {
   const platform = createFakePlatform();
   await exportTable(buildOrderTable(), 'csv', { platform });

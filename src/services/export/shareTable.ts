@@ -22,10 +22,11 @@ function formatLocalDate(epochMs: number): string {
   return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
 }
 
-/** Keeps only the letters and digits of `title`, which a user typed. */
+/** Keeps only the letters, accents and digits of `title`, which a user typed. */
 function buildFileName({ title, datedAt, format }: ExportedFile): string {
   const words =
-    title.slice(0, MAX_TITLE_CHARACTER_COUNT).match(/[\p{L}\p{N}]+/gu) ?? [];
+    title.slice(0, MAX_TITLE_CHARACTER_COUNT).match(/[\p{L}\p{M}\p{N}]+/gu) ??
+    [];
   return `${[...words, formatLocalDate(datedAt)].join('-')}.${format}`;
 }
 

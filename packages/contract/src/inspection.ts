@@ -9,6 +9,7 @@ export const CAPTURES_PER_CHUNK = 250;
 export const MAX_IMAGES_PER_INSPECTION = 100_000;
 export const MAX_IMAGE_BYTES = 8_000_000;
 export const MAX_INSPECTION_NAME_LENGTH = 80;
+export const MAX_ERROR_MESSAGE_LENGTH = 500;
 export const MAX_TRACK_POLYLINE_COUNT = 2000;
 
 const INSPECTION_STATUSES = [
@@ -40,7 +41,7 @@ export const inspectionSchema = z.object({
   /** Captures that were due while the camera was busy or stopped. */
   skippedCount: z.number().int().nonnegative(),
   status: z.enum(INSPECTION_STATUSES),
-  errorMsg: createTextSchema(500).nullable(),
+  errorMsg: createTextSchema(MAX_ERROR_MESSAGE_LENGTH).nullable(),
   /** The simplified track: one encoded polyline per unbroken part. */
   trackPolylines: z.array(z.string()).max(MAX_TRACK_POLYLINE_COUNT),
   /** Server only: when every capture was confirmed. With status `failed`, it marks an analysis failure. */

@@ -38,6 +38,14 @@ export function getRoadTileKey({ lat, lng }: LatLng): string {
   return `${getTileIndex(lat)}_${getTileIndex(lng)}`;
 }
 
+export function getRoadTileCenter(tileKey: string): LatLng {
+  const [row, column] = tileKey.split('_').map(Number);
+  return {
+    lat: (row + 0.5) / TILES_PER_DEGREE,
+    lng: (column + 0.5) / TILES_PER_DEGREE,
+  };
+}
+
 export function listRoadTileKeys({
   south,
   west,

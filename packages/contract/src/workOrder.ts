@@ -85,7 +85,7 @@ export const workOrderFieldsSchema = z.object({
 });
 export type WorkOrderFields = z.infer<typeof workOrderFieldsSchema>;
 export type WorkOrderField = keyof WorkOrderFields;
-export const WORK_ORDER_FIELDS = workOrderFieldsSchema.keyof().options;
+const WORK_ORDER_FIELDS = workOrderFieldsSchema.keyof().options;
 
 export const workOrderChangesSchema = workOrderFieldsSchema.partial().strict();
 export type WorkOrderChanges = z.infer<typeof workOrderChangesSchema>;

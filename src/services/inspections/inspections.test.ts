@@ -18,12 +18,17 @@ describe('with one confirmed and one queued inspection', () => {
     queued = phone.storeInspection({ imageCount: 3 });
   });
 
-  test('counts both as used and only the confirmed one as freeable', () => {
+  test('counts both as used', () => {
     const state = phone.services.inspections.store.getState();
 
     expect(getUsedBytes(state)).toBe(
       confirmed.localByteCount + queued.localByteCount,
     );
+  });
+
+  test('counts only the confirmed one as freeable', () => {
+    const state = phone.services.inspections.store.getState();
+
     expect(getFreeableBytes(state)).toBe(confirmed.localByteCount);
   });
 

@@ -1,11 +1,11 @@
+import { createOperationCounts } from '../../../dev/fakes/FakeProcess';
 import { VirtualPhone } from '../../../dev/survey/VirtualPhone';
 import { openUploadCursor } from '../upload/uploadCursor';
 
 /** Counts the key-value and file operations of `action`. */
 async function measureCost({ platform: { files, storage } }, action) {
-  const zero = { readCount: 0, writeCount: 0, writtenByteCount: 0 };
-  Object.assign(files.counts, zero);
-  Object.assign(storage.counts, zero);
+  Object.assign(files.counts, createOperationCounts());
+  Object.assign(storage.counts, createOperationCounts());
   await action();
   return { files: { ...files.counts }, storage: { ...storage.counts } };
 }

@@ -84,6 +84,18 @@ test.each([-3_600_000, 3_600_000])(
   },
 );
 
+test.each([-3_600_000, 3_600_000])(
+  'goes on recording when the phone clock jumps by %d ms',
+  async offsetMs => {
+    await phone.drive(10, 8);
+
+    phone.clock.setTime(phone.clock.now() + offsetMs);
+    await phone.drive(10, 8);
+
+    expect(phone.recording.imageCount).toBeGreaterThanOrEqual(38);
+  },
+);
+
 test('ignores a cached fix from before the recording', async () => {
   await phone.drive(0, 14, { timestampMs: phone.clock.now() - 60_000 });
   await phone.clock.advanceBy(3000);
@@ -158,29 +170,4 @@ describe.each([
 
     expect(phone.inspections[0].trackPolylines).toHaveLength(2);
   });
-});
-
-test('extrapolates the current position between fixes', async () => {
-  await phone.drive(3, 10);
-  await phone.clock.advanceBy(500);
-
-  const position = phone.services.recorder.getCurrentPosition();
-
-  expect(computeDistanceM(phone.position, position)).toBeCloseTo(5, 1);
-});
-
-test('refers to the latest saved image', async () => {
-  await phone.drive(3, 10);
-
-  expect(phone.services.recorder.getLatestCaptureRef()).toEqual({
-    inspectionId: phone.recording.inspectionId,
-    seq: 6,
-  });
-});
-
-test('refers to no image from before a break of the track', async () => {
-  await phone.drive(3, 10);
-  await phone.clock.advanceBy(30_000);
-
-  expect(phone.services.recorder.getLatestCaptureRef()).toBeNull();
 });

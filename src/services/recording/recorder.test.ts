@@ -1,4 +1,4 @@
-import { MAX_IMAGE_BYTES } from '@kerbline/contract';
+import { computeDistanceM, MAX_IMAGE_BYTES } from '@kerbline/contract';
 import { VirtualPhone } from '../../../dev/survey/VirtualPhone';
 
 let phone: VirtualPhone;
@@ -24,6 +24,34 @@ test('starts one inspection on a double tap', async () => {
   await Promise.all([recorder.start(''), recorder.start('')]);
 
   expect(phone.inspections).toHaveLength(1);
+});
+
+describe('after 7 images', () => {
+  beforeEach(async () => {
+    await phone.services.recorder.start('');
+    await phone.drive(3, 10);
+  });
+
+  test('extrapolates the current position between fixes', async () => {
+    await phone.clock.advanceBy(500);
+
+    const position = phone.services.recorder.getCurrentPosition();
+
+    expect(computeDistanceM(phone.position, position)).toBeCloseTo(5, 1);
+  });
+
+  test('refers to the latest saved image', () => {
+    expect(phone.services.recorder.getLatestCaptureRef()).toEqual({
+      inspectionId: phone.recording.inspectionId,
+      seq: 6,
+    });
+  });
+
+  test('refers to no image from before a break of the track', async () => {
+    await phone.clock.advanceBy(30_000);
+
+    expect(phone.services.recorder.getLatestCaptureRef()).toBeNull();
+  });
 });
 
 describe('after 12 images', () => {
@@ -132,13 +160,20 @@ describe('after 12 images', () => {
     },
   );
 
-  test('keeps the earlier images when every write fails', async () => {
+  test('stops as unfinished when every write fails', async () => {
     phone.platform.process.isFailingWrites = true;
+
     await phone.drive(5, 10);
+
     expect(getOutcome()).toEqual({
       reason: 'writeFailed',
       result: 'unfinished',
     });
+  });
+
+  test('queues the earlier images once writes succeed again', async () => {
+    phone.platform.process.isFailingWrites = true;
+    await phone.drive(5, 10);
 
     phone.platform.process.isFailingWrites = false;
     await phone.services.recorder.finishInterrupted(phone.inspections[0].id);
@@ -183,9 +218,11 @@ describe('after 12 images', () => {
     expect(phone.recording.status).toBe('recording');
   });
 
-  test('keeps the screen on until Stop', async () => {
+  test('keeps the screen on', () => {
     expect(phone.platform.power.wakeLockCount).toBe(1);
+  });
 
+  test('lets the screen turn off after Stop', async () => {
     await phone.stopRecording();
 
     expect(phone.platform.power.wakeLockCount).toBe(0);

@@ -12,7 +12,7 @@ const route = buildSerpentineRoute(200);
 const sample = buildSampleResults({ route });
 const { id } = sample.inspection;
 
-function setUp({
+function createFixture({
   platform = createFakePlatform(),
   samples = [sample],
   localCaptures = [],
@@ -26,19 +26,21 @@ function setUp({
 }
 
 test('serves viewed grades and ratings offline after a restart', async () => {
-  const { platform, results } = setUp();
+  const { platform, results } = createFixture();
   const segment = (await results.loadSegments(id))[7];
   const expectedRatings = await results.loadRatings(id, segment);
   platform.network.setState({ connection: 'none' });
 
-  const restarted = setUp({ platform: platform.restartProcess() }).results;
+  const restarted = createFixture({
+    platform: platform.restartProcess(),
+  }).results;
 
   expect(await restarted.loadSegments(id)).toEqual(sample.segments);
   expect(await restarted.loadRatings(id, segment)).toEqual(expectedRatings);
 });
 
 test('rejects at once for grades that were never viewed while offline', async () => {
-  const { platform, results } = setUp();
+  const { platform, results } = createFixture();
   platform.network.setState({ connection: 'none' });
 
   await expect(results.loadSegments(id)).rejects.toMatchObject({
@@ -47,7 +49,7 @@ test('rejects at once for grades that were never viewed while offline', async ()
 });
 
 test('reads an inspection again until it is analyzed', async () => {
-  const { backend, results } = setUp({
+  const { backend, results } = createFixture({
     samples: [buildSampleResults({ route, status: 'processing' })],
   });
   await results.loadInspection(id);
@@ -59,7 +61,7 @@ test('reads an inspection again until it is analyzed', async () => {
 });
 
 test('evicts the least recently viewed inspection', async () => {
-  const { platform, results } = setUp();
+  const { platform, results } = createFixture();
   for (let index = 0; index < MAX_CACHED_INSPECTION_COUNT; index++) {
     await results.loadSegments(`viewed-${index}`);
   }
@@ -72,14 +74,14 @@ test('evicts the least recently viewed inspection', async () => {
 });
 
 test('shows results when the disk is full', async () => {
-  const { platform, results } = setUp();
+  const { platform, results } = createFixture();
   platform.process.isFailingWrites = true;
 
   expect(await results.loadSegments(id)).toEqual(sample.segments);
 });
 
 test('checks the membership after a denial', async () => {
-  const { backend, context, results } = setUp();
+  const { backend, context, results } = createFixture();
   const verifyMembership = jest.spyOn(context.session, 'verifyMembership');
   jest
     .spyOn(backend, 'listSegments')
@@ -93,7 +95,7 @@ test('checks the membership after a denial', async () => {
 
 test('reads capture positions from the local copy while offline', async () => {
   const localCaptures = [{ lat: 47.16, lng: 9.5 }];
-  const { platform, results } = setUp({ localCaptures });
+  const { platform, results } = createFixture({ localCaptures });
   platform.network.setState({ connection: 'none' });
 
   expect(await results.loadCapturePositions(sample.inspection)).toEqual(
@@ -102,7 +104,7 @@ test('reads capture positions from the local copy while offline', async () => {
 });
 
 test('reads capture positions from the server without a local copy', async () => {
-  const { backend, results } = setUp();
+  const { backend, results } = createFixture();
   backend.capturePositions = [{ lat: 47.16, lng: 9.5 }];
 
   expect(await results.loadCapturePositions(sample.inspection)).toEqual(

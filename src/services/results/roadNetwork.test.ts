@@ -33,7 +33,7 @@ const DAILY_SAMPLES = Array.from({ length: 500 }, (_, index) =>
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function setUp(
+function createFixture(
   samples,
   platform = createFakePlatform({ clock: new VirtualClock(NOW_MS) }),
 ) {
@@ -57,7 +57,7 @@ function listIds(network) {
 }
 
 test('reads the latest 100 of 500 inspections', async () => {
-  const { backend, network } = setUp(DAILY_SAMPLES);
+  const { backend, network } = createFixture(DAILY_SAMPLES);
 
   await runToCompletion(network.loadLatest());
 
@@ -68,7 +68,7 @@ test('reads the latest 100 of 500 inspections', async () => {
 });
 
 test('a later load reads only the new inspections and the previous latest', async () => {
-  const { backend, network } = setUp(DAILY_SAMPLES);
+  const { backend, network } = createFixture(DAILY_SAMPLES);
   await runToCompletion(network.loadLatest());
   backend.samples = [buildSample(0), ...DAILY_SAMPLES];
   backend.readCount = 0;
@@ -80,7 +80,7 @@ test('a later load reads only the new inspections and the previous latest', asyn
 });
 
 test('older pages close the gap that more than 100 new inspections leave', async () => {
-  const { backend, network } = setUp(DAILY_SAMPLES.slice(140, 150));
+  const { backend, network } = createFixture(DAILY_SAMPLES.slice(140, 150));
   await runToCompletion(network.loadLatest());
   backend.samples = DAILY_SAMPLES.slice(0, 150);
   await runToCompletion(network.loadLatest());
@@ -94,7 +94,7 @@ test.each([
   ['the pages of the last six months', 'wifi', 200],
   ['only the latest page', 'cellular', 100],
 ] as const)('prefetches %s on %s', async (_, connection, expectedCount) => {
-  const { network, platform } = setUp(DAILY_SAMPLES);
+  const { network, platform } = createFixture(DAILY_SAMPLES);
   platform.network.setState({ connection });
 
   platform.lifecycle.setState({ isForeground: true });
@@ -104,7 +104,7 @@ test.each([
 });
 
 test('picks up the grades of an inspection that was still processing', async () => {
-  const { backend, network } = setUp([
+  const { backend, network } = createFixture([
     buildSample(1),
     buildSample(2, { status: 'processing', summary: undefined }),
   ]);
@@ -120,16 +120,16 @@ test('picks up the grades of an inspection that was still processing', async () 
 });
 
 test('opens offline after a restart', async () => {
-  const { network, platform } = setUp([buildSample(1)]);
+  const { network, platform } = createFixture([buildSample(1)]);
   await runToCompletion(network.loadLatest());
 
-  const restarted = setUp([], platform.restartProcess());
+  const restarted = createFixture([], platform.restartProcess());
 
   expect(listIds(restarted.network)).toEqual(['age-1']);
 });
 
 test('loads again after a failure', async () => {
-  const { backend, network } = setUp([buildSample(1)]);
+  const { backend, network } = createFixture([buildSample(1)]);
   jest
     .spyOn(backend, 'listInspections')
     .mockRejectedValueOnce(new Error('timeout'));

@@ -13,7 +13,7 @@ function buildRoad(name, start = ORIGIN, bearingDeg = 90) {
   return { name, lines: [[start, offsetPosition(start, bearingDeg, 3000)]] };
 }
 
-async function setUp(importedRoads?) {
+async function createFixture(importedRoads?) {
   const clock = new VirtualClock();
   const platform = createFakePlatform({ clock });
   const backend = new FakeRoadBackend();
@@ -31,19 +31,19 @@ async function setUp(importedRoads?) {
 }
 
 test('has no name without road data', async () => {
-  const { roads } = await setUp();
+  const { roads } = await createFixture();
 
   expect(roads.findRoadName(ORIGIN)).toBeNull();
 });
 
 test('finds a road 24 m away, across a tile border', async () => {
-  const { roads } = await setUp([buildRoad('Mill Road')]);
+  const { roads } = await createFixture([buildRoad('Mill Road')]);
 
   expect(roads.findRoadName(offsetPosition(ORIGIN, 180, 24))).toBe('Mill Road');
 });
 
 test('ignores a road 26 m away', async () => {
-  const { roads } = await setUp([buildRoad('Mill Road')]);
+  const { roads } = await createFixture([buildRoad('Mill Road')]);
 
   expect(roads.findRoadName(offsetPosition(ORIGIN, 0, 26))).toBeNull();
 });
@@ -58,7 +58,7 @@ test.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -53.16, lng: -70.91 }])(
       buildRoad(`Road ${index}`, pickPosition(), random(0, 360)),
     );
     const positions = Array.from({ length: 500 }, pickPosition);
-    const { roads } = await setUp(importedRoads);
+    const { roads } = await createFixture(importedRoads);
 
     const names = positions.map(roads.findRoadName);
 
@@ -76,7 +76,7 @@ test.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -53.16, lng: -70.91 }])(
 );
 
 test('resolves names offline after a restart', async () => {
-  const { backend, platform } = await setUp([buildRoad('Mill Road')]);
+  const { backend, platform } = await createFixture([buildRoad('Mill Road')]);
   platform.network.setState({ connection: 'none' });
 
   const roads = createRoads(
@@ -87,8 +87,19 @@ test('resolves names offline after a restart', async () => {
   expect(roads.findRoadName(ORIGIN)).toBe('Mill Road');
 });
 
-test('a new import replaces the roads and their stored tiles', async () => {
-  const { backend, platform, roads, reopenApp } = await setUp([
+test('a new import replaces the roads', async () => {
+  const { backend, roads, reopenApp } = await createFixture([
+    buildRoad('Mill Road'),
+  ]);
+  backend.importRoads([buildRoad('New Mill Road')]);
+
+  await reopenApp();
+
+  expect(roads.findRoadName(ORIGIN)).toBe('New Mill Road');
+});
+
+test('a new import removes the previous tiles from the phone', async () => {
+  const { backend, platform, reopenApp } = await createFixture([
     buildRoad('Mill Road'),
   ]);
   const expectedKeyCount = platform.disk.listKeys('roads').length;
@@ -96,12 +107,11 @@ test('a new import replaces the roads and their stored tiles', async () => {
 
   await reopenApp();
 
-  expect(roads.findRoadName(ORIGIN)).toBe('New Mill Road');
   expect(platform.disk.listKeys('roads')).toHaveLength(expectedKeyCount);
 });
 
 test('downloads no tile while the import is unchanged', async () => {
-  const { backend, reopenApp } = await setUp([buildRoad('Mill Road')]);
+  const { backend, reopenApp } = await createFixture([buildRoad('Mill Road')]);
   const listTiles = jest.spyOn(backend, 'listTiles');
 
   await reopenApp();
@@ -110,7 +120,9 @@ test('downloads no tile while the import is unchanged', async () => {
 });
 
 test('keeps the previous roads while a download is incomplete', async () => {
-  const { backend, roads, reopenApp } = await setUp([buildRoad('Mill Road')]);
+  const { backend, roads, reopenApp } = await createFixture([
+    buildRoad('Mill Road'),
+  ]);
   backend.importRoads([buildRoad('New Mill Road')]);
   backend.tiles.pop();
 
@@ -120,7 +132,7 @@ test('keeps the previous roads while a download is incomplete', async () => {
 });
 
 test('retries a failed download', async () => {
-  const { backend, clock, roads, reopenApp } = await setUp();
+  const { backend, clock, roads, reopenApp } = await createFixture();
   backend.importRoads([buildRoad('Mill Road')]);
   jest.spyOn(backend, 'listTiles').mockRejectedValueOnce(new Error('timeout'));
   await reopenApp();

@@ -23,10 +23,15 @@ beforeEach(async () => {
   phone.platform.transfer.latencyMs = 1000;
 });
 
-test('sends the captures in order, three at a time', async () => {
+test('sends the captures in order', async () => {
   await phone.uploadUntil('uploaded');
 
   expect(listSentSeqs()).toEqual(ALL_SEQS);
+});
+
+test('sends three captures at a time', async () => {
+  await phone.uploadUntil('uploaded');
+
   expect(phone.platform.transfer.maxActiveCount).toBe(3);
 });
 

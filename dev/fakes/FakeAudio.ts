@@ -9,6 +9,7 @@ import {
   PCM_BYTES_PER_MS,
 } from '../../src/platform/audio/wav';
 import type { Clock } from '../../src/platform/clock/clock';
+import { waitForTimeout } from '../../src/platform/clock/timers';
 import type { FakeDisk } from './FakeDisk';
 
 export class FakeAudioRecorder implements AudioRecorder {
@@ -67,12 +68,6 @@ export class FakeAudioPlayer implements AudioPlayer {
       return;
     }
     this.playedUris.push(uri);
-    await new Promise<void>(resolve => {
-      const cancelTimer = this.clock.setTimeout(resolve, this.durationMs);
-      signal.addEventListener('abort', () => {
-        cancelTimer();
-        resolve();
-      });
-    });
+    await waitForTimeout(this.clock, this.durationMs, signal);
   }
 }

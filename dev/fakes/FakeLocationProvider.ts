@@ -9,7 +9,6 @@ import type { Unsubscribe } from '../../src/types/store';
 export class FakeLocationProvider implements LocationProvider {
   /** The system-wide location switch. */
   isEnabled = true;
-  restartCount = 0;
   openSettingsCount = 0;
 
   private readonly clock: Clock;
@@ -49,7 +48,6 @@ export class FakeLocationProvider implements LocationProvider {
   }
 
   restartWatch(): void {
-    this.restartCount += 1;
     this.isWatchStalled = !this.isEnabled;
   }
 

@@ -1,5 +1,4 @@
 import { offsetPosition, type LatLng } from '@kerbline/contract';
-import type { FeatureCollection, LineString } from 'geojson';
 import { planLayout, type Layout, type StreetKind } from './plan/layout';
 import { listEdges, sampleEdge, type Edge, type Point } from './plan/plane';
 import { buildStreetGraph, findPath } from './plan/routing';
@@ -91,23 +90,4 @@ export function getTownLoop(): Route {
     start,
   ]);
   return townLoop;
-}
-
-export function toCoordinates({ lat, lng }: LatLng): [number, number] {
-  return [lng, lat];
-}
-
-/** The street centrelines in the format that the road import reads. */
-export function buildStreetsGeoJson(): FeatureCollection<LineString> {
-  return {
-    type: 'FeatureCollection',
-    features: getTown().streets.map(({ name, kind, positions }) => ({
-      type: 'Feature',
-      properties: { name, kind },
-      geometry: {
-        type: 'LineString',
-        coordinates: positions.map(toCoordinates),
-      },
-    })),
-  };
 }

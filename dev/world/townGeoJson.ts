@@ -1,16 +1,11 @@
 import type { LatLng } from '@kerbline/contract';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
+import { toCoordinates } from '../../src/services/export/featureTable';
 import { planBuildings } from './plan/buildings';
 import { listEdges } from './plan/plane';
 import { planRiver } from './plan/river';
 import { createRandom } from './random';
-import {
-  buildStreetsGeoJson,
-  getTown,
-  projectEdges,
-  projectPoint,
-  toCoordinates,
-} from './town';
+import { getTown, projectEdges, projectPoint } from './town';
 
 export function buildPolygonFeature(
   ring: LatLng[],
@@ -32,6 +27,16 @@ export function buildLineFeature(
     type: 'Feature',
     properties,
     geometry: { type: 'LineString', coordinates: positions.map(toCoordinates) },
+  };
+}
+
+/** The street centrelines in the format that the road import reads. */
+export function buildStreetsGeoJson(): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: getTown().streets.map(({ name, kind, positions }) =>
+      buildLineFeature(positions, { name, kind }),
+    ),
   };
 }
 

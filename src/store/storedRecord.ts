@@ -50,3 +50,19 @@ export function writeRecord<Value>(
 ): void {
   storage.set(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, value }));
 }
+
+/**
+ * Writes state that the server can supply again, and tolerates a failed write: uploading is how
+ * a full disk gets its space back, so it must not depend on one.
+ */
+export function writeRecoverableRecord<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  value: Value,
+): void {
+  try {
+    writeRecord(storage, key, value);
+  } catch {
+    // The previous record stays valid, and the next launch repeats the idempotent steps after it.
+  }
+}

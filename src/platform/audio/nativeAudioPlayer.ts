@@ -1,6 +1,7 @@
 import { SamplePlayer } from '@dr.pogodin/react-native-audio';
 import { downloadFile, stat } from '@dr.pogodin/react-native-fs';
 import type { Clock } from '../clock/clock';
+import { waitForTimeout } from '../clock/timers';
 import { isFileUri, toAbsolutePath } from '../files/fileUri';
 import {
   createTemporaryPath,
@@ -25,23 +26,6 @@ async function downloadAudio(fromUrl: string, toFile: string): Promise<void> {
 }
 
 export function createNativeAudioPlayer(clock: Clock): AudioPlayer {
-  /** The player has no completion event. */
-  function waitForPlayback(
-    durationMs: number,
-    signal: AbortSignal,
-  ): Promise<void> {
-    return new Promise(resolve => {
-      const cancelTimer = clock.setTimeout(
-        resolve,
-        signal.aborted ? 0 : durationMs + OUTPUT_LATENCY_MS,
-      );
-      signal.addEventListener('abort', () => {
-        cancelTimer();
-        resolve();
-      });
-    });
-  }
-
   async function playFile(path: string, signal: AbortSignal): Promise<void> {
     const durationMs = computeWavDurationMs((await stat(path)).size);
     const player = new SamplePlayer();
@@ -49,7 +33,8 @@ export function createNativeAudioPlayer(clock: Clock): AudioPlayer {
       await player.load(SAMPLE_NAME, path);
       if (!signal.aborted) {
         await player.play(SAMPLE_NAME, false);
-        await waitForPlayback(durationMs, signal);
+        // The player has no completion event.
+        await waitForTimeout(clock, durationMs + OUTPUT_LATENCY_MS, signal);
         await player.stop(SAMPLE_NAME);
       }
     } finally {

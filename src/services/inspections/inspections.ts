@@ -1,6 +1,10 @@
 import type { CaptureMetadata, Inspection } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
-import { readRecord, writeRecord } from '../../store/storedRecord';
+import {
+  readRecord,
+  writeRecoverableRecord,
+  writeRecord,
+} from '../../store/storedRecord';
 import type { ReadonlyStore } from '../../types/store';
 import type { SurveyContext } from '../surveyContext';
 import { openCaptureLog } from './captureLog';
@@ -9,7 +13,6 @@ import {
   localInspectionSchema,
   type LocalInspection,
 } from './localInspection';
-import { writeRecoverableRecord } from './writeRecoverableRecord';
 
 export interface InspectionsState {
   inspectionById: Record<string, LocalInspection>;

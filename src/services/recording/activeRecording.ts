@@ -5,9 +5,10 @@ import {
   type LatLng,
 } from '@kerbline/contract';
 import type { Camera } from '../../platform/camera/camera';
+import { startInterval } from '../../platform/clock/timers';
 import type { Unsubscribe } from '../../types/store';
 import type { SurveyContext } from '../surveyContext';
-import { CAMERA_TIMEOUT_MS, createCameraSupervisor } from './cameraSupervisor';
+import { createCameraSupervisor } from './cameraSupervisor';
 import { createCaptureWriter } from './captureWriter';
 import {
   TONE_BY_STATUS,
@@ -17,10 +18,10 @@ import {
 } from './recordingState';
 import type { SavedRecording } from './savedRecording';
 import { createShutter, type Exposure } from './shutter';
-import { startInterval } from './startInterval';
 import { createVehicleTracker } from './vehicleTracker';
 
 const TICK_INTERVAL_MS = 1000;
+const FIRST_FIX_TIMEOUT_MS = 5000;
 const MAX_CONSECUTIVE_WRITE_FAILURES = 3;
 /** "Too fast" ends below this share of the camera's limit, so that it does not flicker. */
 const TOO_FAST_HYSTERESIS = 0.9;
@@ -132,7 +133,7 @@ export function startActiveRecording({
 
   function getActiveStatus(): RecordingStatus {
     const motion = tracker.getLastMotion();
-    const isFixExpected = clock.now() - activatedAt >= CAMERA_TIMEOUT_MS;
+    const isFixExpected = clock.now() - activatedAt >= FIRST_FIX_TIMEOUT_MS;
     if (camera.getStatus() === 'stopped') {
       return 'cameraStopped';
     }

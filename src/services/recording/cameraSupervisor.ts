@@ -3,7 +3,7 @@ import type { CancelTimer } from '../../platform/clock/clock';
 import type { SurveyContext } from '../surveyContext';
 
 /** How long the camera may take to start or to deliver an image. */
-export const CAMERA_TIMEOUT_MS = 5000;
+const CAMERA_TIMEOUT_MS = 5000;
 const MAX_CONSECUTIVE_ERROR_COUNT = 3;
 
 export type ExposureMode = 'photo' | 'snapshot';

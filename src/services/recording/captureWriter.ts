@@ -61,7 +61,10 @@ export function createCaptureWriter(
     }
   }
 
-  async function writeRecord(path: string, draft: CaptureDraft): Promise<void> {
+  async function appendCapture(
+    path: string,
+    draft: CaptureDraft,
+  ): Promise<void> {
     const seq = saved.imageCount;
     const file = await describeFile(files, path);
     if (
@@ -93,7 +96,7 @@ export function createCaptureWriter(
       const path = captureLog.getImagePath(saved.imageCount);
       try {
         await files.importFile(temporaryPath, path);
-        await writeRecord(path, draft);
+        await appendCapture(path, draft);
         return true;
       } catch {
         await Promise.allSettled([

@@ -1,10 +1,10 @@
 import { CAPTURE_INTERVAL_M } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
 import type { CancelTimer } from '../../platform/clock/clock';
+import { startInterval } from '../../platform/clock/timers';
 import type { PermissionStatus } from '../../platform/permissions/permissions';
 import type { Platform } from '../../platform/platform';
 import type { ReadonlyStore } from '../../types/store';
-import { startInterval } from './startInterval';
 
 /** At 100 km/h the images of this interval take 12 MB, well within the 500 MB reserve. */
 const POLL_INTERVAL_MS = 5000;

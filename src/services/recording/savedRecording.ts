@@ -1,5 +1,6 @@
 import { getChunkCount } from '@kerbline/contract';
 import type { Clock } from '../../platform/clock/clock';
+import { waitForTimeout } from '../../platform/clock/timers';
 import { openCaptureLog, type CaptureLog } from '../inspections/captureLog';
 import type { CaptureRecord } from '../inspections/captureRecord';
 import type { LocalInspection } from '../inspections/localInspection';
@@ -36,7 +37,7 @@ export async function restoreTrack(
 ): Promise<void> {
   for (let index = 0; index < getChunkCount(imageCount); index++) {
     if (index > 0) {
-      await new Promise<void>(resolve => clock.setTimeout(resolve, 0));
+      await waitForTimeout(clock, 0);
     }
     captureLog.readChunk(index).forEach(track.addCapture);
   }

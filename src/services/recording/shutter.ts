@@ -5,7 +5,7 @@ import { createCaptureRate } from './captureRate';
 import type { Pose } from './motion';
 import type { VehicleTracker } from './vehicleTracker';
 
-/** A capture this late keeps its residual. The rest counts as missed, so that no burst follows. */
+/** A capture this late keeps its residual. The rest counts as skipped, so that no burst follows. */
 const MAX_RESIDUAL_M = 1;
 
 /** Where and when an image was requested. */
@@ -44,7 +44,7 @@ export function createShutter({
   const { odometer } = tracker;
   const rate = createCaptureRate();
   let dueAtM = odometer.getMeasuredM() + CAPTURE_INTERVAL_M;
-  let missedM = 0;
+  let skippedM = 0;
   let cancelTimer: CancelTimer | null = null;
   let pendingExposure: Promise<void> | null = null;
   let pendingSave = Promise.resolve();
@@ -56,8 +56,17 @@ export function createShutter({
       : 'photo';
   }
 
-  function countResult(isSaved: boolean): void {
-    missedM += isSaved ? 0 : CAPTURE_INTERVAL_M;
+  function countSkippedCapture(): void {
+    skippedM += CAPTURE_INTERVAL_M;
+  }
+
+  async function saveExposure(
+    temporaryPath: string,
+    exposure: Exposure,
+  ): Promise<void> {
+    if (!(await saveImage(temporaryPath, exposure))) {
+      countSkippedCapture();
+    }
   }
 
   async function takeExposure(exposure: Exposure): Promise<void> {
@@ -67,12 +76,12 @@ export function createShutter({
     const startedAt = clock.now();
     const temporaryPath = await camera.takeImage(mode);
     if (temporaryPath === null) {
-      countResult(false);
+      countSkippedCapture();
       return;
     }
     // One save runs behind the next exposure. A slower disk delays the shutter and builds no backlog.
     await pendingSave;
-    pendingSave = saveImage(temporaryPath, exposure).then(countResult);
+    pendingSave = saveExposure(temporaryPath, exposure);
     rate.recordExposure(mode, clock.now() - startedAt);
   }
 
@@ -80,12 +89,12 @@ export function createShutter({
     const nowMs = clock.now();
     const odometerM = odometer.predictDistanceM(nowMs);
     const overdueM = Math.max(0, odometerM - dueAtM - MAX_RESIDUAL_M);
-    missedM += overdueM;
+    skippedM += overdueM;
     dueAtM += overdueM + CAPTURE_INTERVAL_M;
 
     const pose = tracker.getPose(nowMs);
     if (!pose || camera.getStatus() !== 'ready') {
-      countResult(false);
+      countSkippedCapture();
       scheduleExposure();
       return;
     }
@@ -111,7 +120,7 @@ export function createShutter({
 
   return {
     scheduleExposure,
-    getSkippedCount: () => Math.floor(missedM / CAPTURE_INTERVAL_M),
+    getSkippedCount: () => Math.floor(skippedM / CAPTURE_INTERVAL_M),
     getMaxSpeedMps: () => rate.getMaxSpeedMps(getFastestMode()),
     async waitUntilIdle() {
       await pendingExposure;

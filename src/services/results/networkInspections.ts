@@ -5,7 +5,7 @@ import {
   type Inspection,
 } from '@kerbline/contract';
 import { z } from 'zod';
-import { yieldToEventLoop } from '../cache/yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { createCoverageGrid } from './coverageGrid';
 import { getOverview } from './gradedLines';
 

@@ -10,8 +10,8 @@ import {
 } from '@kerbline/contract';
 import { z } from 'zod';
 import type { ResultsBackend } from '../../backend/resultsBackend';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { readFromServer, type CacheContext } from '../cache/serverReads';
-import { yieldToEventLoop } from '../cache/yieldToEventLoop';
 import type { Inspections } from '../inspections/inspections';
 import { createResultsCache } from './resultsCache';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { StorageProvider } from '../../platform/storage/storage';
-import { readRecord } from '../../store/storedRecord';
-import { writeRecoverableRecord } from '../inspections/writeRecoverableRecord';
+import { readRecord, writeRecoverableRecord } from '../../store/storedRecord';
 
 export const MAX_CACHED_INSPECTION_COUNT = 30;
 const RECENT_IDS_KEY = 'recentIds';

@@ -2,7 +2,7 @@ import type { Inspection } from '@kerbline/contract';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ResultsBackend } from '../../backend/resultsBackend';
-import { readRecord } from '../../store/storedRecord';
+import { readRecord, writeRecoverableRecord } from '../../store/storedRecord';
 import type { ReadonlyStore } from '../../types/store';
 import { createSerialQueue } from '../../utils/serialQueue';
 import {
@@ -10,7 +10,6 @@ import {
   startPrefetch,
   type CacheContext,
 } from '../cache/serverReads';
-import { writeRecoverableRecord } from '../inspections/writeRecoverableRecord';
 import {
   mergeInspections,
   networkInspectionSchema,

@@ -15,7 +15,7 @@ import type { GradedLine } from './gradedLines';
 
 /** The width of the world at zoom 0. */
 const WORLD_WIDTH_PT = 256;
-/** Lines this far outside the viewport are drawn, so that a short pan shows no loose end. */
+/** Lines this far outside the viewport are drawn, so that a short pan shows no truncated line. */
 const VIEWPORT_MARGIN_PT = 150;
 const MIN_EDGE_PT = 2;
 const TAP_RADIUS_PT = 28;

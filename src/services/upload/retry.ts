@@ -1,6 +1,7 @@
 import { runAbortable } from '../../backend/abort';
 import { toBackendError } from '../../backend/backendError';
-import type { CancelTimer, Clock } from '../../platform/clock/clock';
+import type { Clock } from '../../platform/clock/clock';
+import { waitForTimeout } from '../../platform/clock/timers';
 import type { Session } from '../auth/session';
 
 const MAX_FAILURE_COUNT = 10;
@@ -9,25 +10,6 @@ const MAX_RETRY_DELAY_MS = 300_000;
 /** 2, 4, 8 … 300 s after failure 1, 2, 3 … */
 export function computeRetryDelayMs(failureCount: number): number {
   return Math.min(2 ** failureCount * 1000, MAX_RETRY_DELAY_MS);
-}
-
-async function waitForDelay(
-  clock: Clock,
-  delayMs: number,
-  signal: AbortSignal,
-): Promise<void> {
-  let cancelTimer: CancelTimer | undefined;
-  try {
-    await runAbortable(
-      signal,
-      () =>
-        new Promise<void>(resolve => {
-          cancelTimer = clock.setTimeout(resolve, delayMs);
-        }),
-    );
-  } finally {
-    cancelTimer?.();
-  }
 }
 
 export interface RetryOptions {
@@ -64,7 +46,7 @@ export async function runWithRetry<Result>(
       if (failureCount >= MAX_FAILURE_COUNT) {
         throw error;
       }
-      await waitForDelay(clock, computeRetryDelayMs(failureCount), signal);
+      await waitForTimeout(clock, computeRetryDelayMs(failureCount), signal);
     }
   }
 }

@@ -1,8 +1,9 @@
 import type { MediaFile } from '../../backend/mediaStore';
+import { waitForAll } from '../../utils/waitForAll';
 import { describeFile } from './mediaFile';
 import { runWithRetry } from './retry';
 import { TRANSFER_SLOT_COUNT } from './transferSlots';
-import { waitForAll, type UploadRun } from './uploadRun';
+import type { UploadRun } from './uploadRun';
 
 /** How many captures are verified and have their URL requested before a slot takes them. */
 const PREFETCH_COUNT = 2 * TRANSFER_SLOT_COUNT;
@@ -22,7 +23,7 @@ export async function findIntactImage(
 
 /**
  * Sends the captures `seqs` in order, three at a time, and skips those without an intact image.
- * A capture in backoff keeps its worker; one that fails for good ends it, and the others go on.
+ * A capture in backoff keeps its worker; one that fails permanently ends it, and the others go on.
  */
 export async function sendCaptures(
   run: UploadRun,

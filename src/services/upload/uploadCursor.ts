@@ -2,9 +2,8 @@ import type { Inspection } from '@kerbline/contract';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../platform/storage/storage';
 import type { ReportStorageProblem } from '../../store/storageProblemStore';
-import { readRecord } from '../../store/storedRecord';
+import { readRecord, writeRecoverableRecord } from '../../store/storedRecord';
 import { formatIndex } from '../inspections/captureLog';
-import { writeRecoverableRecord } from '../inspections/writeRecoverableRecord';
 
 /** Indexes are stored with a fixed width, so the record does not grow during an upload. */
 const storedIndexSchema = z.string().regex(/^\d+$/).transform(Number);

@@ -5,10 +5,11 @@ import {
   type Inspection,
 } from '@kerbline/contract';
 import { BackendError } from '../../backend/backendError';
+import { waitForAll } from '../../utils/waitForAll';
 import { isUploadConfirmed } from '../inspections/localInspection';
 import { runWithRetry } from './retry';
 import { findIntactImage, sendCaptures } from './sendCaptures';
-import { waitForAll, type UploadRun } from './uploadRun';
+import type { UploadRun } from './uploadRun';
 
 /** Firestore sustains about one write a second per document, so progress is not written per image. */
 const PROGRESS_REPORT_INTERVAL_MS = 60_000;
@@ -84,7 +85,11 @@ async function confirmUpload(run: UploadRun): Promise<Inspection> {
       const file = await runWithRetry(run, `capture ${seq}`, () =>
         findIntactImage(run, seq),
       );
-      (file ? intactSeqs : lostSeqs).push(seq);
+      if (file) {
+        intactSeqs.push(seq);
+      } else {
+        lostSeqs.push(seq);
+      }
     }
     await sendCaptures(run, intactSeqs);
   }

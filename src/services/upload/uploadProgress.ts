@@ -38,21 +38,21 @@ export interface UploadProgress {
   resetSpeed(): void;
 }
 
+function buildIdleState(sentCount: number): UploadProgressState {
+  return {
+    sentCount,
+    totalCount: sentCount,
+    remainingByteCount: 0,
+    remainingMs: null,
+    uploadedCountById: {},
+    unsentImageCount: 0,
+  };
+}
+
 export function createUploadProgress(clock: Clock): UploadProgress {
-  const store = createStore<UploadProgressState>(() => buildState(0));
+  const store = createStore<UploadProgressState>(() => buildIdleState(0));
   let transferTimesMs: number[] = [];
   let confirmedCount = 0;
-
-  function buildState(sentCount: number): UploadProgressState {
-    return {
-      sentCount,
-      totalCount: sentCount,
-      remainingByteCount: 0,
-      remainingMs: null,
-      uploadedCountById: {},
-      unsentImageCount: 0,
-    };
-  }
 
   function estimateDurationMs(imageCount: number): number | null {
     if (transferTimesMs.length < MIN_SAMPLE_COUNT) {
@@ -69,7 +69,7 @@ export function createUploadProgress(clock: Clock): UploadProgress {
       if (!uploads.some(({ inspection }) => isUploadPending(inspection))) {
         confirmedCount = 0;
       }
-      const state = buildState(confirmedCount);
+      const state = buildIdleState(confirmedCount);
       for (const { inspection, sentCount } of uploads) {
         state.uploadedCountById[inspection.id] = sentCount;
         const { imageCount, localByteCount } = inspection;
@@ -79,7 +79,7 @@ export function createUploadProgress(clock: Clock): UploadProgress {
           state.sentCount += sentCount;
           state.totalCount += imageCount;
           state.remainingByteCount +=
-            unsentCount && (unsentCount * localByteCount) / imageCount;
+            imageCount > 0 ? (unsentCount * localByteCount) / imageCount : 0;
         }
       }
       state.remainingMs = estimateDurationMs(

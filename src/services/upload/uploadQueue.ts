@@ -136,11 +136,11 @@ export function createUploadQueue(
   async function sendPendingInspections(): Promise<void> {
     isRunning = true;
     progress.resetSpeed();
-    const allowSleep = keepAwakeWhileCharging(power);
+    const releaseWakeLock = keepAwakeWhileCharging(power);
     for (let next = findNextInspection(); next; next = findNextInspection()) {
       await sendInspection(next.id);
     }
-    allowSleep();
+    releaseWakeLock();
     isRunning = false;
   }
 

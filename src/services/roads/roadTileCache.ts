@@ -26,10 +26,15 @@ export interface RoadsState {
 export interface RoadTileCache {
   store: ReadonlyStore<RoadsState>;
   getRoadLines(tileKey: string): RoadLine[];
+  listTileKeys(): string[];
   /** The tile stays unused until its import is activated. */
   saveTile(tile: RoadTile): void;
   /** Switches to the tiles of `importId` and removes all others. */
   activateImport(importId: string): void;
+}
+
+function buildKeyPrefix(importId: string): string {
+  return `${importId}/`;
 }
 
 export function createRoadTileCache(storage: KeyValueStorage): RoadTileCache {
@@ -44,8 +49,8 @@ export function createRoadTileCache(storage: KeyValueStorage): RoadTileCache {
       return [];
     }
     const roads =
-      readRecord(storage, `${importId}/${tileKey}`, tileRoadsSchema).value ??
-      [];
+      readRecord(storage, buildKeyPrefix(importId) + tileKey, tileRoadsSchema)
+        .value ?? [];
     return roads.map(({ name, polyline }) => ({
       name,
       ...decodeLine(polyline),
@@ -66,14 +71,28 @@ export function createRoadTileCache(storage: KeyValueStorage): RoadTileCache {
       }
       return lines;
     },
+    listTileKeys() {
+      const { importId } = store.getState();
+      if (importId === null) {
+        return [];
+      }
+      const prefix = buildKeyPrefix(importId);
+      return storage
+        .getAllKeys()
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length));
+    },
     saveTile: ({ importId, tileKey, roads }) =>
-      writeRecord(storage, `${importId}/${tileKey}`, roads),
+      writeRecord(storage, buildKeyPrefix(importId) + tileKey, roads),
     activateImport(importId) {
       writeRecord(storage, IMPORT_ID_KEY, importId);
       linesByTileKey.clear();
       store.setState({ importId });
       for (const key of storage.getAllKeys()) {
-        if (key !== IMPORT_ID_KEY && !key.startsWith(`${importId}/`)) {
+        if (
+          key !== IMPORT_ID_KEY &&
+          !key.startsWith(buildKeyPrefix(importId))
+        ) {
           storage.remove(key);
         }
       }

@@ -75,6 +75,23 @@ test.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -53.16, lng: -70.91 }])(
   },
 );
 
+test('has no bounds without road data', async () => {
+  const { roads } = await createFixture();
+
+  expect(roads.getBounds()).toBeNull();
+});
+
+test('has the bounds of the tiles that its roads touch', async () => {
+  const { roads } = await createFixture([buildRoad('Mill Road')]);
+
+  expect(roads.getBounds()).toEqual({
+    south: expect.closeTo(47.15),
+    west: expect.closeTo(9.5),
+    north: expect.closeTo(47.17),
+    east: expect.closeTo(9.55),
+  });
+});
+
 test('resolves names offline after a restart', async () => {
   const { backend, platform } = await createFixture([buildRoad('Mill Road')]);
   platform.network.setState({ connection: 'none' });

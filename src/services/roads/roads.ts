@@ -1,6 +1,9 @@
 import {
+  computeBounds,
   doBoundsIntersect,
+  expandBounds,
   findNearestLine,
+  getRoadTileCenter,
   getRoadTileKey,
   listRoadTileKeys,
   ROAD_NAME_RADIUS_M,
@@ -16,6 +19,9 @@ import {
   type RoadsState,
 } from './roadTileCache';
 
+/** Half the height of a tile, which is at least half its width. */
+const TILE_MARGIN_M = 560;
+
 /** The organisation's road names. All tiles are kept on the phone, so lookups work offline. */
 export interface Roads {
   /** Changes when other roads have been downloaded. */
@@ -24,6 +30,8 @@ export interface Roads {
   findRoadName(position: LatLng): string | null;
   /** The centrelines near `bounds`. A road on a tile's border can occur twice. */
   listRoadLines(bounds: Bounds): RoadLine[];
+  /** Contains every road, to the precision of a tile. Null without road data. */
+  getBounds(): Bounds | null;
   dispose(): void;
 }
 
@@ -68,6 +76,12 @@ export function createRoads(
       listRoadTileKeys(bounds)
         .flatMap(cache.getRoadLines)
         .filter(line => doBoundsIntersect(line.bounds, bounds)),
+    getBounds() {
+      const centerBounds = computeBounds(
+        cache.listTileKeys().map(getRoadTileCenter),
+      );
+      return centerBounds && expandBounds(centerBounds, TILE_MARGIN_M);
+    },
     dispose: startPrefetch(context, downloadRoads),
   };
 }

@@ -102,8 +102,9 @@ class DamageNetwork(nn.Module):
         self.heads = nn.ModuleList([create_head(48, 1), create_head(96, 2), create_head(128, 2)])
 
     def compute_pyramid(self, images: Tensor) -> list[Tensor]:
-        normalized = (images.float() - torch.tensor(RGB_MEAN)) / torch.tensor(RGB_STD)
-        stage_8 = self.stages[0](self.stem(normalized.permute(0, 3, 1, 2)))
+        # onnxruntime broadcasts slowly along a last axis of 3, so the channels move first.
+        mean, std = torch.tensor([RGB_MEAN, RGB_STD])[:, :, None, None].unbind()
+        stage_8 = self.stages[0](self.stem((images.permute(0, 3, 1, 2).float() - mean) / std))
         stage_16 = self.stages[1](stage_8)
         level_32 = self.lateral_32(self.stages[2](stage_16))
         level_32 = level_32 + self.global_context(level_32.mean((2, 3)))[:, :, None, None]

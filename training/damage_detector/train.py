@@ -35,12 +35,28 @@ class Phase(NamedTuple):
     mosaic_probability: float
 
 
+class Schedule(NamedTuple):
+    peak_rate_factor: float
+    phases: tuple[Phase, ...]
+
+
 # Small crops come first because they cost less; the last phases run at the inference scale.
-PHASES = (
-    Phase(0.22, 256, 160, 0.5),
-    Phase(0.78, 320, 192, 0.5),
-    Phase(0.92, 384, 224, 0.3),
-    Phase(1.00, 384, 256, 0.0),
+FIRST_SCHEDULE = Schedule(
+    1.0,
+    (
+        Phase(0.22, 256, 160, 0.5),
+        Phase(0.78, 320, 192, 0.5),
+        Phase(0.92, 384, 224, 0.3),
+        Phase(1.00, 384, 256, 0.0),
+    ),
+)
+REFINEMENT_SCHEDULE = Schedule(
+    0.7,
+    (
+        Phase(0.50, 352, 192, 0.6),
+        Phase(0.88, 384, 224, 0.4),
+        Phase(1.00, 416, 256, 0.0),
+    ),
 )
 
 
@@ -103,11 +119,12 @@ def run_worker(rank: int, arguments: argparse.Namespace, rendezvous_url: str) ->
     gradients = allocate_gradients(network)
     sampler = create_sampler(arguments, [rank, state.step_count])
 
+    schedule = REFINEMENT_SCHEDULE if arguments.initial_checkpoint else FIRST_SCHEDULE
     initial, start_time = copy.copy(state), time.time()
     progress_per_second = (1 - initial.progress) / (arguments.end_time.timestamp() - start_time)
     losses = []
     while state.progress < 1:
-        phase = next(phase for phase in PHASES if state.progress < phase.end_progress)
+        phase = next(phase for phase in schedule.phases if state.progress < phase.end_progress)
         gradients.zero_()
         crops, targets = sampler.draw_batch(
             WORKER_BATCH_SIZE, phase.crop_width, phase.crop_height, phase.mosaic_probability
@@ -120,7 +137,7 @@ def run_worker(rank: int, arguments: argparse.Namespace, rendezvous_url: str) ->
         # Optimizer state is not saved, so the rate warms up again after each resume.
         warmup = min(1, (state.step_count - initial.step_count) / WARMUP_STEP_COUNT)
         decay = min(1, (1 - state.progress) / (1 - CONSTANT_RATE_FRACTION))
-        optimizer.apply_gradients(warmup * decay)
+        optimizer.apply_gradients(schedule.peak_rate_factor * warmup * decay)
 
         # All workers use rank 0's clock, which keeps their rates and weights identical.
         elapsed_seconds = torch.tensor(time.time() - start_time)
@@ -136,13 +153,26 @@ def run_worker(rank: int, arguments: argparse.Namespace, rendezvous_url: str) ->
     distributed.destroy_process_group()
 
 
+def create_initial_network(arguments: argparse.Namespace) -> DamageNetwork:
+    torch.manual_seed(0)
+    network = DamageNetwork()
+    if arguments.initial_checkpoint:
+        network.load_state_dict(torch.load(arguments.initial_checkpoint)["average"])
+    else:
+        sample_images, _ = create_sampler(arguments, [0]).draw_batch(48, 320, 192, 0)
+        initialize_network(network, arguments.nanodet_graph, sample_images)
+    return network
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--annotations", type=Path, nargs="+", required=True)
     parser.add_argument("--originals-directory", type=Path, required=True)
     parser.add_argument("--cache-directory", type=Path, required=True, help="receives 7 GB")
     parser.add_argument("--model-labels", type=Path)
-    parser.add_argument("--nanodet-graph", type=Path, required=True, help="path to nanodet.json")
+    weights = parser.add_mutually_exclusive_group(required=True)
+    weights.add_argument("--nanodet-graph", type=Path, help="path to nanodet.json")
+    weights.add_argument("--initial-checkpoint", type=Path, help="a finished run to refine")
     parser.add_argument("--checkpoint", type=Path, required=True)
     parser.add_argument("--end-time", type=datetime.fromisoformat, required=True, help="ISO 8601")
     parser.add_argument("--worker-count", type=int, default=2)
@@ -151,10 +181,7 @@ def main() -> None:
         parser.error(f"--end-time {arguments.end_time} is in the past")
 
     if not arguments.checkpoint.exists():
-        torch.manual_seed(0)
-        network = DamageNetwork()
-        sample_images, _ = create_sampler(arguments, [0]).draw_batch(48, 320, 192, 0)
-        initialize_network(network, arguments.nanodet_graph, sample_images)
+        network = create_initial_network(arguments)
         save_checkpoint(arguments.checkpoint, network, network.state_dict(), TrainingState())
     with tempfile.TemporaryDirectory() as directory:
         rendezvous_url = (Path(directory) / "rendezvous").as_uri()

@@ -1,3 +1,4 @@
+import { MAX_ERROR_MESSAGE_LENGTH } from '@kerbline/contract';
 import { toBackendError } from '../../backend/backendError';
 import type { MediaFile } from '../../backend/mediaStore';
 import { subscribeToAll } from '../../store/subscribeToAll';
@@ -19,8 +20,6 @@ import {
   createUploadProgress,
   type UploadProgressState,
 } from './uploadProgress';
-
-const MAX_ERROR_MESSAGE_LENGTH = 500;
 
 /** Sends the queued inspections, oldest first, whenever the gate is open. */
 export interface UploadQueue {

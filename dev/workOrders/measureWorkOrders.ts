@@ -30,14 +30,17 @@ const FILTER: WorkOrderFilter = {
 };
 const SAVE_COUNT = 200;
 const RUN_COUNT = 3;
+/** A query takes milliseconds, so a garbage collection or a busy core can disturb several runs in a row. */
+const QUERY_RUN_COUNT = 25;
 
 /** The least CPU time of several runs, which other processes disturb least. */
 async function measureBestCpuMs(
   run: (runIndex: number) => unknown,
+  runCount = RUN_COUNT,
 ): Promise<number> {
   const durationsMs: number[] = [];
-  for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++) {
-    durationsMs.push(await measureCpuMs(async () => run(runIndex)));
+  for (let runIndex = 0; runIndex < runCount; runIndex++) {
+    durationsMs.push(await measureCpuMs(() => run(runIndex)));
   }
   return Math.min(...durationsMs);
 }
@@ -134,11 +137,15 @@ export async function measureWorkOrders(
       ...browseOwnClusters(entries, buildViewports(TABLET_SIZE)),
     ),
     loadMs,
-    filterMs: await measureBestCpuMs(applyFilter),
-    firstSearchMs: await measureCpuMs(async () => searchEntries(entries, 's')),
-    searchMs: await measureBestCpuMs(() => searchEntries(entries, 'sign re')),
-    sortMs: await measureBestCpuMs(() =>
-      sortEntries(entries, 'distance', center),
+    filterMs: await measureBestCpuMs(applyFilter, QUERY_RUN_COUNT),
+    firstSearchMs: await measureCpuMs(() => searchEntries(entries, 's')),
+    searchMs: await measureBestCpuMs(
+      () => searchEntries(entries, 'sign re'),
+      QUERY_RUN_COUNT,
+    ),
+    sortMs: await measureBestCpuMs(
+      () => sortEntries(entries, 'distance', center),
+      QUERY_RUN_COUNT,
     ),
     saveMs: (await measureBestCpuMs(saveOrders)) / SAVE_COUNT,
     clusterMs,

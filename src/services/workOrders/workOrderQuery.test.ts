@@ -87,6 +87,20 @@ describe('sortEntries', () => {
     );
   });
 
+  test('breaks a tie by newest first, and then by id', () => {
+    const tiedEntries = buildEntries({
+      c: { createdAt: 1 },
+      a: { createdAt: 1 },
+      b: { createdAt: 2 },
+    });
+
+    expect(listIds(sortEntries(tiedEntries, 'priority', null))).toEqual([
+      'b',
+      'a',
+      'c',
+    ]);
+  });
+
   test('sorts unfinished orders newest first while the position is unknown', () => {
     expect(listIds(sortEntries(entries, 'distance', null))).toEqual([
       'near',

@@ -76,7 +76,25 @@ function createSortKey(
     return order =>
       order.needsPlacement ? -1 : computeDistanceM(origin, order);
   }
-  return () => 0;
+  return order => -order.createdAt;
+}
+
+function sortByKey(
+  entries: readonly WorkOrderEntry[],
+  getSortKey: (order: WorkOrder) => number,
+): WorkOrderEntry[] {
+  // The comparator runs n log n times, so it reads flat arrays: reading the orders misses the CPU cache.
+  const keys = entries.map(({ order }) => getSortKey(order));
+  const creationTimes = entries.map(({ order }) => order.createdAt);
+  return entries
+    .map((_, index) => index)
+    .sort(
+      (firstIndex, secondIndex) =>
+        keys[firstIndex] - keys[secondIndex] ||
+        creationTimes[secondIndex] - creationTimes[firstIndex] ||
+        (entries[firstIndex].order.id < entries[secondIndex].order.id ? -1 : 1),
+    )
+    .map(index => entries[index]);
 }
 
 /**
@@ -89,20 +107,16 @@ export function sortEntries(
   origin: LatLng | null,
 ): WorkOrderEntry[] {
   const getSortKey = createSortKey(sortOrder, origin);
-  return entries
-    .map(entry => ({
-      entry,
-      group: Number(sortOrder !== 'date' && entry.order.status === 'done'),
-      key: getSortKey(entry.order),
-    }))
-    .sort(
-      (first, second) =>
-        first.group - second.group ||
-        first.key - second.key ||
-        second.entry.order.createdAt - first.entry.order.createdAt ||
-        (first.entry.order.id < second.entry.order.id ? -1 : 1),
-    )
-    .map(({ entry }) => entry);
+  if (sortOrder === 'date') {
+    return sortByKey(entries, getSortKey);
+  }
+  const unfinishedEntries = entries.filter(
+    ({ order }) => order.status !== 'done',
+  );
+  const doneEntries = entries.filter(({ order }) => order.status === 'done');
+  return sortByKey(unfinishedEntries, getSortKey).concat(
+    sortByKey(doneEntries, getSortKey),
+  );
 }
 
 /** The nearest unfinished order of the same category within `DUPLICATE_RADIUS_M` of `candidate`. */

@@ -1,10 +1,11 @@
 import { hasOfflineTranscription } from '@kerbline/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppServices } from '../../hooks/useServices';
+import { requestVoicePermissions } from '../../services/transcription/voicePermissions';
 import { VOICE_LANGUAGES } from '../../store/settingsStore';
 import {
   ChoiceRow,
@@ -19,18 +20,18 @@ import {
 function MicrophoneRow(): ReactElement | null {
   const { t } = useTranslation('handsFree');
   const { permissions } = useAppServices().platform;
-  const microphone = usePermission('microphone');
+  const { status } = usePermission('microphone');
+  const [isJustGranted, setIsJustGranted] = useState(false);
 
   async function allowMicrophone(): Promise<void> {
-    const status = await microphone.request();
-    if (status === 'granted') {
-      await permissions.request('speechRecognition');
-    } else if (status === 'blocked') {
+    const answer = await requestVoicePermissions(permissions);
+    setIsJustGranted(answer === 'granted');
+    if (answer === 'blocked') {
       await permissions.openSettings();
     }
   }
 
-  if (microphone.status === null || microphone.status === 'granted') {
+  if (status === null || status === 'granted' || isJustGranted) {
     return null;
   }
   return (

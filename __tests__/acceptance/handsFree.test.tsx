@@ -52,7 +52,7 @@ test('check 11: the editor has no microphone button while transcription is off',
   ).toBeNull();
 });
 
-test('a note recorded offline is transcribed after a restart, behind the text typed meanwhile', async () => {
+test('a note recorded offline is transcribed on mobile data after a restart, and follows the text typed meanwhile', async () => {
   const phone = await pairButton(await renderSignedInApp());
   phone.setConnection('none');
   phone.platform.audioRecorder.wavBytes = new Uint8Array(
@@ -71,7 +71,7 @@ test('a note recorded offline is transcribed after a restart, behind the text ty
 
   phone.restartApp();
   await screen.findByRole('tab', { name: 'Assess', selected: true });
-  phone.setConnection('wifi');
+  phone.setConnection('cellular');
 
   await openWorkOrdersTab();
   await openWorkOrder('Marked damage');

@@ -127,6 +127,14 @@ describe('the owner’s transaction', () => {
   });
 });
 
+test('the owner’s deletion of an order that has arrived is forbidden', async () => {
+  const order = await storeOrder();
+
+  await expect(
+    backend.sendMutation(order, buildMutation(order, { deletedAt: 5000 })),
+  ).rejects.toMatchObject({ reason: 'forbidden' });
+});
+
 describe('fetchChanges', () => {
   test('pages through orders that share one server timestamp', async () => {
     const orders = Array.from({ length: 3 }, () => buildOrder());

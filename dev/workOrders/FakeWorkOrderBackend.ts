@@ -15,10 +15,12 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 import { waitForDelay } from '../fakes/VirtualClock';
 import type { MemoryWorkOrderServer } from './MemoryWorkOrderServer';
 
-const ONE_WAY_LATENCY_MS = 50;
+export const ONE_WAY_LATENCY_MS = 50;
 
 /** One app process's connection to a MemoryWorkOrderServer, with latency and injectable faults. */
 export class FakeWorkOrderBackend implements WorkOrderBackend {
+  /** The next this many mutations are lost before they reach the server. */
+  lostRequestCount = 0;
   /** The replies to the next this many mutations are lost after the commit. */
   lostReplyCount = 0;
   /** While set, every request is rejected with it. */
@@ -72,6 +74,13 @@ export class FakeWorkOrderBackend implements WorkOrderBackend {
     const error = this.mutationErrorById.get(base.id);
     if (error) {
       throw error;
+    }
+    if (this.lostRequestCount > 0) {
+      this.lostRequestCount -= 1;
+      throw new BackendError(
+        'unavailable',
+        `simulated loss of mutation ${mutation.mutationId}`,
+      );
     }
     const order = this.server.commitMutation(base, mutation, this.actor);
     await this.transmitMessage();

@@ -28,6 +28,7 @@ export class MemoryWorkOrderServer {
   readonly clock = new VirtualClock();
   /** Every version of every order, oldest first. */
   readonly history: WorkOrder[] = [];
+  readonly creationTimeMsById = new Map<string, number>();
   readonly attachmentKeys = new Set<string>();
   readonly listeners = new Set<() => void>();
   readonly attachments: ObjectDirectory = {
@@ -82,6 +83,9 @@ export class MemoryWorkOrderServer {
       nanoseconds,
       workOrderId: order.id,
     };
+    if (order.version === 1) {
+      this.creationTimeMsById.set(order.id, serverUpdatedAtMs);
+    }
     this.documentById.set(order.id, { order, cursor });
     this.history.push(order);
     this.listeners.forEach(listener => listener());

@@ -1,4 +1,4 @@
-import type { Profile, WorkOrder } from '@kerbline/contract';
+import type { Profile, VoiceNote, WorkOrder } from '@kerbline/contract';
 import { createStore } from 'zustand/vanilla';
 import type { NetworkState } from '../../src/platform/network/network';
 import type {
@@ -30,6 +30,7 @@ import { MemoryWorkOrderServer } from './MemoryWorkOrderServer';
 interface AppProcess {
   backend: FakeWorkOrderBackend;
   mediaStore: FakeMediaStore;
+  session: Session;
   settings: SettingsStore;
   workOrders: WorkOrderService;
 }
@@ -83,11 +84,17 @@ export class WorkOrderDevice {
 
   /** Resolves to the key of a new photo. */
   importPhoto(): Promise<string> {
-    const temporaryPath = this.platform.disk.addTemporaryFile(
-      Uint8Array.of(0xff, 0xd8),
-      'jpg',
-    );
-    return this.workOrders.importAttachment(temporaryPath, 'jpg');
+    return this.importAttachment('jpg');
+  }
+
+  /** Resolves to a new recording that awaits transcription. */
+  async importVoiceNote(): Promise<VoiceNote> {
+    return {
+      key: await this.importAttachment('wav'),
+      language: 'en-GB',
+      durationMs: 4000,
+      transcription: 'pending',
+    };
   }
 
   /** Kills the app and launches it again on the same disk. */
@@ -95,6 +102,14 @@ export class WorkOrderDevice {
     this.platform = this.platform.restartProcess();
     this.workOrders.dispose();
     this.app = this.launchApp();
+  }
+
+  private importAttachment(extension: 'jpg' | 'wav'): Promise<string> {
+    const temporaryPath = this.platform.disk.addTemporaryFile(
+      Uint8Array.of(1),
+      extension,
+    );
+    return this.workOrders.importAttachment(temporaryPath, extension);
   }
 
   private launchApp(): AppProcess {
@@ -138,12 +153,12 @@ export class WorkOrderDevice {
       {
         uploadGate,
         uploadQueue: {
-          putAttachment: (key, file) =>
-            mediaStore.put(key, file, () => {}, uploadGate.getSignal()),
+          putAttachment: (key, file, signal) =>
+            mediaStore.put(key, file, () => {}, signal),
         },
       },
     );
-    return { backend, mediaStore, settings, workOrders };
+    return { backend, mediaStore, session, settings, workOrders };
   }
 }
 

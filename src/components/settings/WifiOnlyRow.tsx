@@ -20,7 +20,7 @@ export function WifiOnlyRow(): ReactElement {
       <SwitchRow
         icon="wifi"
         label={t('wifiOnly')}
-        description={wifiOnly ? undefined : t('mobileDataAllowed')}
+        description={wifiOnly ? t('wifiOnlyHint') : t('mobileDataAllowed')}
         isOn={wifiOnly}
         onChange={isOn =>
           isOn

@@ -70,7 +70,7 @@ export const handsFree: typeof english = {
     automatic: 'Automatisch transkribiert',
     none: 'Sprachnotiz angehängt',
     details: {
-      pending: '{{duration}} · folgt nach dem Upload',
+      pending: '{{duration}} · folgt über WLAN oder mobile Daten',
       automatic: '{{duration}} · zum Prüfen anhören',
       none: '{{duration}}',
     },
@@ -83,7 +83,7 @@ export const handsFree: typeof english = {
   problems: {
     microphoneDenied: {
       title: 'Mikrofon ist aus',
-      message: 'Erlauben Sie ihn, um zu diktieren. Tippen geht weiterhin.',
+      message: 'Erlauben Sie es, um zu diktieren. Tippen geht weiterhin.',
     },
     hasAudio: {
       title: 'Der Auftrag hat schon eine Aufnahme',

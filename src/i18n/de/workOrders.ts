@@ -119,7 +119,8 @@ export const workOrders: typeof english = {
       offline:
         'Sie sind offline. Ihre Änderungen sind sicher und werden im WLAN gesendet.',
       waitingForWifi: 'Wird im WLAN gesendet.',
-      attachments: 'Fotos und Sprachnotizen folgen im WLAN.',
+      attachments:
+        'Anhänge folgen im WLAN. Nur Sprachnotizen zum Transkribieren nutzen mobile Daten.',
       failed: 'Der Server hat nicht geantwortet. Ihre Änderungen sind sicher.',
     },
     decisions_one: '{{count}} Auftrag braucht Ihre Entscheidung',
@@ -151,6 +152,7 @@ export const workOrders: typeof english = {
       locationRequired: 'Setzen Sie den Standort auf der Karte.',
     },
     setOnMap: 'Auf Karte setzen',
+    dragHint: 'Markierung halten und ziehen',
     adjustOnMap: 'Auf großer Karte anpassen',
     noPosition: 'Keine GPS-Position. Setzen Sie die Markierung von Hand.',
     duplicate: {
@@ -219,10 +221,13 @@ export const workOrders: typeof english = {
     reopen: 'Wieder öffnen',
     delete: 'Auftrag löschen',
     deleted: 'Auftrag gelöscht',
+    removed: 'Von diesem Telefon entfernt',
     deleteDialog: {
       title: 'Diesen Auftrag löschen?',
       local: 'Er wurde nicht gesendet und ist danach endgültig weg.',
       shared: 'Er wird für alle in Ihrer Organisation gelöscht.',
+      unconfirmed:
+        'Das Senden hatte schon begonnen. Hat der Auftrag den Server erreicht, erscheint er wieder, und nur ein Admin kann ihn löschen.',
       confirm: 'Löschen',
     },
     missing: {
@@ -278,12 +283,15 @@ export const workOrders: typeof english = {
     title: 'Ihre Änderung wurde abgelehnt',
     reasons: {
       forbidden: 'Sie dürfen diese Änderung nicht vornehmen.',
+      deletion: 'Er war schon gesendet, daher kann ihn nur ein Admin löschen.',
       notFound: 'Diesen Auftrag gibt es auf dem Server nicht mehr.',
       attachment:
         'Ein Foto oder eine Sprachnotiz konnte nicht gesendet werden.',
       invalid: 'Der Server konnte diese Änderung nicht verarbeiten.',
     },
     kept: 'Die Änderung bleibt auf diesem Telefon, bis Sie sie verwerfen.',
+    deletionTitle: 'Der Auftrag wurde nicht gelöscht',
+    keepOrder: 'Auftrag behalten',
     saveAsNew: 'Neu anlegen',
     discard: 'Verwerfen',
     discardDialog: {

@@ -68,7 +68,7 @@ export const handsFree = {
     automatic: 'Automatic transcript',
     none: 'Voice note attached',
     details: {
-      pending: '{{duration}} · follows after the upload',
+      pending: '{{duration}} · follows on Wi-Fi or mobile data',
       automatic: '{{duration}} · listen to check it',
       none: '{{duration}}',
     },

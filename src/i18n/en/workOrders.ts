@@ -111,7 +111,8 @@ export const workOrders = {
       offline:
         'You are offline. Your changes are safe and will be sent on Wi-Fi.',
       waitingForWifi: 'Will be sent on Wi-Fi.',
-      attachments: 'Photos and voice notes will follow on Wi-Fi.',
+      attachments:
+        'Attachments will follow on Wi-Fi. Only a voice note to be transcribed uses mobile data.',
       failed: 'The server did not answer. Your changes are safe.',
     },
     decisions_one: '{{count}} order needs your decision',
@@ -143,6 +144,7 @@ export const workOrders = {
       locationRequired: 'Set the location on the map.',
     },
     setOnMap: 'Set on map',
+    dragHint: 'Hold the pin to drag it',
     adjustOnMap: 'Adjust on a large map',
     noPosition: 'No GPS position. Place the pin by hand.',
     duplicate: {
@@ -209,10 +211,13 @@ export const workOrders = {
     reopen: 'Reopen',
     delete: 'Delete work order',
     deleted: 'Work order deleted',
+    removed: 'Removed from this phone',
     deleteDialog: {
       title: 'Delete this work order?',
       local: 'It has not been sent, so it will be gone for good.',
       shared: 'It will be deleted for everyone in your organisation.',
+      unconfirmed:
+        'Sending had already begun. If the order reached the server, it will come back, and only an admin can delete it.',
       confirm: 'Delete',
     },
     missing: {
@@ -266,11 +271,14 @@ export const workOrders = {
     title: 'Your change was not accepted',
     reasons: {
       forbidden: 'You are not allowed to make this change.',
+      deletion: 'It had already been sent, so only an admin can delete it.',
       notFound: 'This order no longer exists on the server.',
       attachment: 'A photo or voice note could not be sent.',
       invalid: 'The server could not use this change.',
     },
     kept: 'Your change stays on this phone until you discard it.',
+    deletionTitle: 'This order was not deleted',
+    keepOrder: 'Keep order',
     saveAsNew: 'Save as new',
     discard: 'Discard',
     discardDialog: {

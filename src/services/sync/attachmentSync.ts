@@ -1,18 +1,23 @@
-import type { SurveyServices } from '../surveyServices';
+import { subscribeToAll } from '../../store/subscribeToAll';
 import { describeFile } from '../upload/mediaFile';
+import { createAnyConnectionGate, type UploadGate } from '../upload/uploadGate';
+import type { UploadQueue } from '../upload/uploadQueue';
 import type { UserContext } from '../userContext';
 import { getAttachmentPath } from '../workOrders/attachmentFiles';
-import {
-  listSendableKeys,
-  resolveAttachment,
-} from '../workOrders/workOrderRecord';
-import type { WorkOrderRepository } from '../workOrders/workOrderRepository';
+import type {
+  WorkOrderEntry,
+  WorkOrderRepository,
+} from '../workOrders/workOrderRepository';
 import { getRefusalReason } from './refusal';
 import { createRetryingTask, type RetryingTask } from './retryingTask';
+import { listSendableKeys, resolveAttachment } from './syncTransitions';
+
+/** Bounds the mobile data that one failing voice note costs on one connection. */
+export const MAX_VOICE_NOTE_FAILURE_COUNT = 10;
 
 export interface AttachmentUploads {
-  uploadGate: Pick<SurveyServices['uploadGate'], 'store' | 'isOpen'>;
-  uploadQueue: Pick<SurveyServices['uploadQueue'], 'putAttachment'>;
+  uploadGate: UploadGate;
+  uploadQueue: Pick<UploadQueue, 'putAttachment'>;
 }
 
 export interface AttachmentSyncContext
@@ -24,48 +29,70 @@ export interface AttachmentSyncContext
   signal: AbortSignal;
 }
 
-/** Uploads photos and voice notes while the upload gate is open, and retries until each is sent or refused. */
+/**
+ * Uploads photos and voice notes, and retries until each is sent or refused. A voice note that
+ * awaits transcription uses any connection; every other attachment follows `uploadGate`.
+ */
 export function createAttachmentSync(
   context: AttachmentSyncContext,
 ): RetryingTask {
-  const {
-    platform,
-    repository,
-    session,
-    signal,
-    uploadGate,
-    uploadQueue,
-    userDirectory,
-  } = context;
-  const canSend = (): boolean =>
-    repository.store.getState().isLoaded &&
-    uploadGate.isOpen() &&
-    !signal.aborted;
+  const { platform, repository, session, signal, uploadGate, uploadQueue } =
+    context;
+  const anyConnectionGate = createAnyConnectionGate(context);
+  /** Counted since the last change of either gate. */
+  const failureCountByKey = new Map<string, number>();
   const task = createRetryingTask({
     clock: platform.clock,
     run: sendAttachments,
-    shouldRetry: canSend,
+    shouldRetry: anyConnectionGate.isOpen,
   });
 
-  async function putAttachment(key: string): Promise<'sent' | 'refused'> {
+  function getFailureCount(key: string): number {
+    return failureCountByKey.get(key) ?? 0;
+  }
+
+  function selectGate({ order }: WorkOrderEntry, key: string): UploadGate {
+    const awaitsTranscription =
+      order.voiceNote?.key === key &&
+      order.voiceNote.transcription === 'pending';
+    return awaitsTranscription &&
+      getFailureCount(key) < MAX_VOICE_NOTE_FAILURE_COUNT
+      ? anyConnectionGate
+      : uploadGate;
+  }
+
+  async function putAttachment(
+    key: string,
+    gateSignal: AbortSignal,
+  ): Promise<'sent' | 'refused'> {
     const file = await describeFile(
       platform.files,
-      getAttachmentPath(userDirectory, key),
+      getAttachmentPath(context.userDirectory, key),
     );
     if (!file) {
       return 'refused';
     }
     try {
-      await uploadQueue.putAttachment(key, file);
+      await uploadQueue.putAttachment(key, file, gateSignal);
       return 'sent';
     } catch (error) {
+      failureCountByKey.set(key, getFailureCount(key) + 1);
       await getRefusalReason(error, session);
       return 'refused';
     }
   }
 
   async function sendAttachment(id: string, key: string): Promise<void> {
-    const outcome = await putAttachment(key);
+    // The user may have removed the attachment or its order during an earlier transfer.
+    const entry = repository.getEntry(id);
+    if (!entry || !listSendableKeys(entry.record).includes(key)) {
+      return;
+    }
+    const gate = selectGate(entry, key);
+    if (!gate.isOpen() || signal.aborted) {
+      return;
+    }
+    const outcome = await putAttachment(key, gate.getSignal());
     if (!signal.aborted) {
       repository.updateRecord(id, record =>
         resolveAttachment(record, key, outcome),
@@ -75,37 +102,34 @@ export function createAttachmentSync(
 
   async function sendAttachments(): Promise<void> {
     const errors: unknown[] = [];
-    for (const { order, record } of canSend()
-      ? repository.getUnsentEntries()
-      : []) {
-      for (const key of listSendableKeys(record)) {
-        if (canSend()) {
-          await sendAttachment(order.id, key).catch(error =>
-            errors.push(error),
-          );
-        }
+    for (const { order, record } of repository.getUnsentEntries()) {
+      for (const key of record.unsentKeys) {
+        await sendAttachment(order.id, key).catch(error => errors.push(error));
       }
     }
-    if (errors.length > 0 && canSend()) {
+    if (errors.length > 0) {
       throw errors[0];
     }
   }
 
-  const unsubscribeFromGate = uploadGate.store.subscribe(task.requestRun);
-  const unsubscribeFromRepository = repository.store.subscribe(
-    (state, previousState) => {
+  const subscriptions = [
+    subscribeToAll([anyConnectionGate.store, uploadGate.store], () => {
+      failureCountByKey.clear();
+      void task.requestRun();
+    }),
+    repository.store.subscribe((state, previousState) => {
       if (state.isLoaded && !previousState.isLoaded) {
         void task.requestRun();
       }
-    },
-  );
+    }),
+  ];
   void task.requestRun();
 
   return {
     requestRun: task.requestRun,
     dispose() {
-      unsubscribeFromGate();
-      unsubscribeFromRepository();
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      anyConnectionGate.dispose();
       task.dispose();
     },
   };

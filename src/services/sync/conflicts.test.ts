@@ -26,12 +26,17 @@ async function startRefusal() {
 
 describe('conflict', () => {
   test('a stale device cannot overwrite a newer version', async () => {
-    const { server, device } = await startConflict({ title: 'Theirs' });
+    const { server } = await startConflict({ title: 'Theirs' });
 
     expect(server.getOrder('order')).toMatchObject({
       title: 'Theirs',
       version: 2,
     });
+  });
+
+  test('a stale device keeps its edit and prompts', async () => {
+    const { device } = await startConflict({ title: 'Theirs' });
+
     expect(device.getEntry('order')).toMatchObject({
       syncState: 'conflict',
       order: { title: 'Mine' },

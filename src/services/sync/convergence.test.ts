@@ -1,120 +1,14 @@
 import fc from 'fast-check';
-import {
-  ADMIN,
-  buildWorkOrder,
-  COLLEAGUE,
-  OWNER,
-} from '../../../dev/workOrders/fixtures';
-import { MemoryWorkOrderServer } from '../../../dev/workOrders/MemoryWorkOrderServer';
-import { WorkOrderDevice } from '../../../dev/workOrders/WorkOrderDevice';
+import { ONE_WAY_LATENCY_MS } from '../../../dev/workOrders/FakeWorkOrderBackend';
+import { SyncSimulation } from '../../../dev/workOrders/SyncSimulation';
+import type { WorkOrderDevice } from '../../../dev/workOrders/WorkOrderDevice';
 import { isActionAllowed } from '../workOrders/workOrderActions';
+import { hasSynced } from '../workOrders/workOrderRecord';
 
-/** A value that a user saved and has not withdrawn. Each value is unique in a run. */
-interface SavedEdit {
-  device: WorkOrderDevice;
-  orderId: string;
-  field: 'title' | 'description' | 'completionNote' | 'photoKeys';
-  value: string;
-  /** The newest version that the user saw when saving or when choosing "keep mine". */
-  seenVersion: number;
-}
-
-/** Three devices on one server, and a record of what their users expect. */
-class Simulation {
-  server = new MemoryWorkOrderServer([
-    buildWorkOrder({ id: 'assigned', assigneeId: COLLEAGUE.userId }),
-    buildWorkOrder({ id: 'unassigned' }),
-  ]);
-  devices = [OWNER, COLLEAGUE, ADMIN].map(
-    profile => new WorkOrderDevice(this.server, profile),
-  );
-  savedEdits: SavedEdit[] = [];
-  choiceCount = 0;
-  private valueCount = 0;
-
-  createValue() {
-    return `value ${this.valueCount++}`;
-  }
-
-  listEdits(device: WorkOrderDevice, orderId: string) {
-    return this.savedEdits.filter(
-      edit => edit.device === device && edit.orderId === orderId,
-    );
-  }
-
-  /** The first server version that holds the edit's value. */
-  findArrival({ orderId, field, value }: SavedEdit) {
-    return this.server.history.find(
-      order => order.id === orderId && String(order[field]) === value,
-    );
-  }
-
-  /** The user's own later action replaces those of their edits that have not arrived. */
-  withdrawEdits(
-    device: WorkOrderDevice,
-    orderId: string,
-    field?: SavedEdit['field'],
-  ) {
-    const withdrawnEdits = this.listEdits(device, orderId).filter(
-      edit => (!field || edit.field === field) && !this.findArrival(edit),
-    );
-    this.savedEdits = this.savedEdits.filter(
-      edit => !withdrawnEdits.includes(edit),
-    );
-  }
-
-  recordEdit(
-    device: WorkOrderDevice,
-    orderId: string,
-    field: SavedEdit['field'],
-    value: string,
-  ) {
-    this.withdrawEdits(device, orderId, field);
-    this.savedEdits.push({
-      device,
-      orderId,
-      field,
-      value,
-      seenVersion: device.getEntry(orderId).order.version,
-    });
-  }
-
-  resolveConflicts(device: WorkOrderDevice, keepsMine: boolean) {
-    for (const { order } of device.workOrders
-      .getEntries()
-      .filter(entry => entry.syncState === 'conflict')) {
-      this.choiceCount += 1;
-      if (keepsMine) {
-        const unsentEdits = this.listEdits(device, order.id).filter(
-          edit => !this.findArrival(edit),
-        );
-        const orderId = device.workOrders.keepLocalEdit(order.id);
-        unsentEdits.forEach(edit =>
-          Object.assign(edit, { orderId, seenVersion: order.version }),
-        );
-      } else {
-        this.withdrawEdits(device, order.id);
-        device.workOrders.discardLocalEdit(order.id);
-      }
-    }
-  }
-
-  /** Ends every fault and answers each remaining conflict with "keep mine". */
-  async finishSync() {
-    for (const device of this.devices) {
-      device.app.backend.lostReplyCount = 0;
-      device.setConnection('wifi');
-    }
-    await this.server.runUntilIdle();
-    for (const device of this.devices) {
-      this.resolveConflicts(device, true);
-      await this.server.runUntilIdle();
-    }
-  }
-}
+const RUN_COUNT = 150;
 
 interface StepContext {
-  simulation: Simulation;
+  simulation: SyncSimulation;
   device: WorkOrderDevice;
   /** A random integer from 0 to 299. */
   parameter: number;
@@ -145,15 +39,23 @@ function buildTextEdit(field: 'title' | 'description') {
   });
 }
 
+function createOrder({ simulation, device }: StepContext) {
+  const title = simulation.createValue();
+  const id = device.workOrders.createWorkOrder({ title, category: 'sign' });
+  simulation.recordEdit(device, id, 'title', title);
+  return id;
+}
+
 const STEPS: Record<string, (context: StepContext) => unknown> = {
-  create({ simulation, device }) {
-    const title = simulation.createValue();
-    simulation.recordEdit(
-      device,
-      device.workOrders.createWorkOrder({ title, category: 'sign' }),
-      'title',
-      title,
-    );
+  create: createOrder,
+  async deleteDuringCreation(context) {
+    const { simulation, device, parameter } = context;
+    const id = createOrder(context);
+    void device.workOrders.syncNow();
+    await simulation.server.clock.advanceBy(parameter);
+    if (!hasSynced(device.getEntry(id).record)) {
+      simulation.deleteOrder(device, id);
+    }
   },
   editTitle: buildTextEdit('title'),
   editDescription: buildTextEdit('description'),
@@ -177,20 +79,24 @@ const STEPS: Record<string, (context: StepContext) => unknown> = {
     device.workOrders.reopenWorkOrder(id);
     simulation.withdrawEdits(device, id, 'completionNote');
   }),
-  delete: buildOrderStep('delete', ({ simulation, device }, id) => {
-    device.workOrders.deleteWorkOrder(id);
-    simulation.withdrawEdits(device, id);
-  }),
+  delete: buildOrderStep('delete', ({ simulation, device }, id) =>
+    simulation.deleteOrder(device, id),
+  ),
   keepMine: ({ simulation, device }) =>
-    simulation.resolveConflicts(device, true),
+    simulation.resolveConflicts(device, 'keepMine'),
   keepServer: ({ simulation, device }) =>
-    simulation.resolveConflicts(device, false),
+    simulation.resolveConflicts(device, 'keepServer'),
+  keepOrder: ({ simulation, device }) =>
+    simulation.resolveRefusedDeletions(device),
   changeConnection: ({ device, parameter }) =>
     device.setConnection(
       (['none', 'cellular', 'wifi'] as const)[parameter % 3],
     ),
   sendNow({ device }) {
     void device.workOrders.syncNow();
+  },
+  loseRequest({ device }) {
+    device.app.backend.lostRequestCount += 1;
   },
   loseReply({ device }) {
     device.app.backend.lostReplyCount += 1;
@@ -212,7 +118,7 @@ const stepArbitrary = fc.record({
   delayMs: fc.nat(120),
 });
 
-function expectConvergence({ server, devices }: Simulation) {
+function expectConvergence({ server, devices }: SyncSimulation) {
   const indexById = orders =>
     Object.fromEntries(orders.map(order => [order.id, order]));
   const expectedOrders = indexById(
@@ -226,7 +132,7 @@ function expectConvergence({ server, devices }: Simulation) {
   }
 }
 
-function expectNoLostEdit(simulation: Simulation) {
+function expectNoLostEdit(simulation: SyncSimulation) {
   const { server } = simulation;
   for (const edit of simulation.savedEdits) {
     const arrival = simulation.findArrival(edit);
@@ -248,15 +154,34 @@ function expectNoLostEdit(simulation: Simulation) {
   }
 }
 
-test('three devices converge, and no saved edit disappears without its user’s choice', async () => {
-  const RUN_COUNT = 150;
-  let choiceCount = 0;
+function expectNoSilentReturn({ deletions }: SyncSimulation) {
+  for (const { device, orderId } of deletions) {
+    const unexplainedEntries = device.workOrders
+      .getEntries()
+      .filter(
+        ({ order, record }) =>
+          order.id === orderId && record.blockReason === null,
+      );
+    expect(unexplainedEntries).toEqual([]);
+  }
+}
 
-  await fc.assert(
+/** Only a request that was already in flight may create an order after its deletion. */
+function expectNoResentCreation({ server, deletions }: SyncSimulation) {
+  for (const { orderId, deletedAtMs } of deletions) {
+    expect(server.creationTimeMsById.get(orderId) ?? 0).toBeLessThanOrEqual(
+      deletedAtMs + ONE_WAY_LATENCY_MS,
+    );
+  }
+}
+
+/** Runs `RUN_COUNT` random step sequences, and calls `verify` once every device has synced after each. */
+function runRandomSteps(verify: (simulation: SyncSimulation) => Promise<void>) {
+  return fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
       async steps => {
-        const simulation = new Simulation();
+        const simulation = new SyncSimulation();
         await simulation.server.runUntilIdle();
         for (const { name, deviceIndex, parameter, delayMs } of steps) {
           await STEPS[name]({
@@ -266,16 +191,44 @@ test('three devices converge, and no saved edit disappears without its user’s 
           });
           await simulation.server.clock.advanceBy(delayMs);
         }
-        await simulation.finishSync();
-
-        expectConvergence(simulation);
-        expectNoLostEdit(simulation);
-        choiceCount += simulation.choiceCount;
+        await simulation.restoreConnections();
+        await verify(simulation);
       },
     ),
     { seed: 20270109, numRuns: RUN_COUNT },
   );
+}
 
-  // The runs prove little unless they produce conflicts.
-  expect(choiceCount).toBeGreaterThan(RUN_COUNT);
+test('three devices converge, and no saved edit disappears without its user’s choice', async () => {
+  let conflictCount = 0;
+  let refusedDeletionCount = 0;
+
+  await runRandomSteps(async simulation => {
+    await simulation.resolveAllPrompts();
+
+    expectConvergence(simulation);
+    expectNoLostEdit(simulation);
+    conflictCount += simulation.conflictCount;
+    refusedDeletionCount += simulation.refusedDeletionCount;
+  });
+
+  // The runs prove little unless they produce both kinds of prompt.
+  expect(conflictCount).toBeGreaterThan(RUN_COUNT);
+  expect(refusedDeletionCount).toBeGreaterThan(RUN_COUNT / 10);
+});
+
+test('a deleted order is not sent again, and returns only with a prompt', async () => {
+  let cancelledCreationCount = 0;
+
+  await runRandomSteps(async simulation => {
+    expectNoResentCreation(simulation);
+    expectNoSilentReturn(simulation);
+    cancelledCreationCount += simulation.deletions.filter(
+      ({ device, orderId }) =>
+        device.workOrders.getEntry(orderId)?.order.version === 0,
+    ).length;
+  });
+
+  // The runs prove little unless some delete an order whose request was lost.
+  expect(cancelledCreationCount).toBeGreaterThan(RUN_COUNT / 10);
 });

@@ -5,8 +5,8 @@ import {
   type PullCursor,
   type WorkOrderBackend,
 } from '../../backend/workOrderBackend';
-import { receiveServerCopy } from '../workOrders/workOrderRecord';
 import type { WorkOrderRepository } from '../workOrders/workOrderRepository';
+import { receiveServerCopy } from './syncTransitions';
 
 export const PULL_PAGE_SIZE = 250;
 
@@ -14,7 +14,7 @@ export const PULL_PAGE_SIZE = 250;
  * Firestore assigns a server timestamp shortly before the commit, so a write can appear behind
  * a cursor that has just passed. This bounds that delay.
  */
-export const MAX_COMMIT_DELAY_S = 5;
+const MAX_COMMIT_DELAY_S = 5;
 
 export const pullStateSchema = z.object({
   cursor: pullCursorSchema.nullable(),

@@ -1,14 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 import type { WorkOrderBackend } from '../../backend/workOrderBackend';
 import type { Session } from '../auth/session';
+import { hasSendableEdit } from '../workOrders/workOrderRecord';
+import type { WorkOrderRepository } from '../workOrders/workOrderRepository';
+import { getRefusalReason } from './refusal';
 import {
-  hasSendableEdit,
   prepareMutation,
   receiveRefusal,
   receiveServerCopy,
-} from '../workOrders/workOrderRecord';
-import type { WorkOrderRepository } from '../workOrders/workOrderRepository';
-import { getRefusalReason } from './refusal';
+} from './syncTransitions';
 
 const PUSH_BATCH_SIZE = 5;
 
@@ -27,7 +27,7 @@ async function pushEdit(
   // The mutation is stored before it is sent, so that a resend after a kill has the same id.
   repository.updateRecord(id, record => prepareMutation(record, createUuid()));
   const sent = repository.getEntry(id)?.record;
-  if (!sent?.sentMutation) {
+  if (!sent?.sentMutation || !hasSendableEdit(sent)) {
     return;
   }
   const { mutationId } = sent.sentMutation;

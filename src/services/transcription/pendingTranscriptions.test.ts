@@ -7,12 +7,12 @@ import { startPendingTranscriptions } from './pendingTranscriptions';
 
 function startTranscriptions(device) {
   const transcribe = jest.fn().mockResolvedValue('blocked drain');
-  const { platform, profile, sessionStore, workOrders } = device;
+  const { app, platform, profile, workOrders } = device;
   startPendingTranscriptions(
     {
       platform,
       profile,
-      session: { store: sessionStore },
+      session: app.session,
       userDirectory: 'user',
     },
     workOrders,
@@ -25,22 +25,12 @@ async function recordNoteOffline() {
   const { server, device } = await startSyncedDevice();
   const transcribe = startTranscriptions(device);
   device.setConnection('none');
-  const temporaryPath = device.platform.disk.addTemporaryFile(
-    Uint8Array.of(1),
-    'wav',
-  );
-  const key = await device.workOrders.importAttachment(temporaryPath, 'wav');
   device.workOrders.editWorkOrder('order', {
     description: 'Typed.',
-    voiceNote: {
-      key,
-      language: 'en-GB',
-      durationMs: 1000,
-      transcription: 'pending',
-    },
+    voiceNote: await device.importVoiceNote(),
   });
-  async function connectDevice() {
-    device.setConnection('wifi');
+  async function connectDevice(connection = 'wifi') {
+    device.setConnection(connection);
     await server.runUntilIdle();
   }
   return { server, device, transcribe, connectDevice };
@@ -54,6 +44,71 @@ test('appends the transcript at the next connection', async () => {
   expect(server.getOrder('order')).toMatchObject({
     description: 'Typed. Blocked drain',
     voiceNote: { transcription: 'automatic' },
+  });
+});
+
+test('appends the transcript on mobile data while uploads are Wi-Fi only', async () => {
+  const { device, connectDevice } = await recordNoteOffline();
+
+  await connectDevice('cellular');
+
+  expect(device.getEntry('order').order.description).toBe(
+    'Typed. Blocked drain',
+  );
+});
+
+test('a transcript received on mobile data waits for Wi-Fi like any edit', async () => {
+  const { server, connectDevice } = await recordNoteOffline();
+
+  await connectDevice('cellular');
+
+  expect(server.getOrder('order').version).toBe(1);
+});
+
+test('continues after the user signs in again', async () => {
+  const { server, device, transcribe, connectDevice } =
+    await recordNoteOffline();
+  device.membershipStatus = 'expired';
+  transcribe.mockRejectedValueOnce(
+    new BackendError('denied', 'unauthenticated'),
+  );
+  await connectDevice();
+  device.membershipStatus = 'current';
+
+  device.sessionStore.setState({ isExpired: false });
+  await server.runUntilIdle();
+
+  expect(server.getOrder('order').description).toBe('Typed. Blocked drain');
+});
+
+test('appends the transcript again after "keep server" dropped it', async () => {
+  const { server, device, connectDevice } = await recordNoteOffline();
+  device.app.mediaStore.latencyMs = 5000;
+  device.setConnection('cellular');
+  void device.workOrders.syncNow();
+  await server.runUntilIdle();
+  server.editAsAdmin('order', { description: 'Theirs.' });
+  await connectDevice();
+
+  device.workOrders.discardLocalEdit('order');
+  await server.runUntilIdle();
+
+  expect(server.getOrder('order').description).toBe('Theirs. Blocked drain');
+});
+
+test('appends nothing when the note is removed during its transcription', async () => {
+  const { server, device, transcribe, connectDevice } =
+    await recordNoteOffline();
+  transcribe.mockImplementation(async () => {
+    device.workOrders.editWorkOrder('order', { voiceNote: null });
+    return 'blocked drain';
+  });
+
+  await connectDevice();
+
+  expect(server.getOrder('order')).toMatchObject({
+    description: 'Typed.',
+    voiceNote: null,
   });
 });
 

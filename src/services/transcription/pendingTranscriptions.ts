@@ -1,7 +1,13 @@
-import { MAX_DESCRIPTION_LENGTH, type VoiceNote } from '@kerbline/contract';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  type VoiceNote,
+  type WorkOrder,
+} from '@kerbline/contract';
+import { subscribeToAll } from '../../store/subscribeToAll';
 import type { Unsubscribe } from '../../types/store';
 import { getRefusalReason } from '../sync/refusal';
 import { createRetryingTask } from '../sync/retryingTask';
+import { createAnyConnectionGate } from '../upload/uploadGate';
 import type { UserContext } from '../userContext';
 import { getAttachmentPath } from '../workOrders/attachmentFiles';
 import { isActionAllowed } from '../workOrders/workOrderActions';
@@ -11,6 +17,10 @@ import { appendTranscript } from './appendTranscript';
 
 /** Resolves to an empty text when nothing was recognized; rejects with a BackendError. */
 export type TranscribeVoiceNote = (voiceNote: VoiceNote) => Promise<string>;
+
+function hasPendingNote(order: WorkOrder): boolean {
+  return order.voiceNote?.transcription === 'pending';
+}
 
 /** Transcribes each voice note that this phone recorded, once its audio has been uploaded. */
 export function startPendingTranscriptions(
@@ -23,20 +33,19 @@ export function startPendingTranscriptions(
   workOrders: WorkOrderService,
   transcribeVoiceNote: TranscribeVoiceNote,
 ): Unsubscribe {
-  const pendingOrderIds = new Set<string>();
+  /** The orders that have a pending note or may get one back, so that a change does not scan every order. */
+  const watchedOrderIds = new Set<string>();
+  const gate = createAnyConnectionGate({ platform, session });
   let isStopped = false;
-  const canRun = (): boolean =>
-    !isStopped &&
-    platform.network.getState().connection !== 'none' &&
-    !session.store.getState().isExpired;
   const task = createRetryingTask({
     clock: platform.clock,
     run: transcribePendingNotes,
-    shouldRetry: canRun,
+    shouldRetry: gate.isOpen,
   });
 
   function getPendingNote(entry: WorkOrderEntry | undefined): VoiceNote | null {
-    return entry?.order.voiceNote?.transcription === 'pending' &&
+    return entry &&
+      hasPendingNote(entry.order) &&
       isActionAllowed(entry, 'edit', profile)
       ? entry.order.voiceNote
       : null;
@@ -68,19 +77,21 @@ export function startPendingTranscriptions(
     }
   }
 
-  async function transcribeOrder(workOrderId: string): Promise<void> {
-    const voiceNote = getPendingNote(workOrders.getEntry(workOrderId));
+  async function hasLocalFile({ key }: VoiceNote): Promise<boolean> {
+    const path = getAttachmentPath(userDirectory, key);
+    return (await platform.files.getByteCount(path)) !== null;
+  }
+
+  async function transcribeNote(
+    workOrderId: string,
+    voiceNote: VoiceNote,
+  ): Promise<void> {
     // Only the phone that has the file transcribes it, so that the text is appended once.
     if (
-      !voiceNote ||
-      (await platform.files.getByteCount(
-        getAttachmentPath(userDirectory, voiceNote.key),
-      )) === null
+      !findReadyEntry(workOrderId, voiceNote.key) ||
+      !(await hasLocalFile(voiceNote)) ||
+      !gate.isOpen()
     ) {
-      pendingOrderIds.delete(workOrderId);
-      return;
-    }
-    if (!canRun() || !findReadyEntry(workOrderId, voiceNote.key)) {
       return;
     }
     const transcript = await fetchTranscript(voiceNote);
@@ -101,38 +112,50 @@ export function startPendingTranscriptions(
 
   async function transcribePendingNotes(): Promise<void> {
     const errors: unknown[] = [];
-    for (const workOrderId of pendingOrderIds) {
-      await transcribeOrder(workOrderId).catch(error => errors.push(error));
+    for (const workOrderId of watchedOrderIds) {
+      const entry = workOrders.getEntry(workOrderId);
+      const voiceNote = getPendingNote(entry);
+      if (voiceNote) {
+        await transcribeNote(workOrderId, voiceNote).catch(error =>
+          errors.push(error),
+        );
+      } else if (!entry || entry.syncState === 'synced') {
+        // Until the order is synced, discarding its edit can make the note pending again.
+        watchedOrderIds.delete(workOrderId);
+      }
     }
     if (errors.length > 0) {
       throw errors[0];
     }
   }
 
-  function collectPendingNotes(entries: readonly WorkOrderEntry[]): void {
+  function watchOrders(entries: readonly WorkOrderEntry[]): void {
     entries
-      .filter(getPendingNote)
-      .forEach(({ order }) => pendingOrderIds.add(order.id));
+      .filter(
+        ({ order, record }) =>
+          hasPendingNote(order) || hasPendingNote(record.base),
+      )
+      .forEach(({ order }) => watchedOrderIds.add(order.id));
     void task.requestRun();
   }
 
-  const unsubscribers = [
+  const subscriptions = [
     // After loading, a new note is always among the unsent orders.
     workOrders.store.subscribe((_, previousState) =>
-      collectPendingNotes(
+      watchOrders(
         previousState.isLoaded
           ? workOrders.getUnsentEntries()
           : workOrders.getEntries(),
       ),
     ),
-    workOrders.drafts.store.subscribe(task.requestRun),
-    platform.network.subscribe(task.requestRun),
+    subscribeToAll([workOrders.drafts.store, gate.store], task.requestRun),
   ];
-  collectPendingNotes(workOrders.getEntries());
+  watchOrders(workOrders.getEntries());
 
   return () => {
     isStopped = true;
-    unsubscribers.forEach(unsubscribe => unsubscribe());
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    gate.dispose();
     task.dispose();
   };
 }

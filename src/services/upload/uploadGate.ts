@@ -24,11 +24,15 @@ export interface UploadGate {
   dispose(): void;
 }
 
+interface UploadGateContext extends Pick<UserContext, 'platform' | 'session'> {
+  settings: ReadonlyStore<{ wifiOnly: boolean }>;
+}
+
 export function createUploadGate({
   platform: { lifecycle, network },
   session,
   settings,
-}: Pick<UserContext, 'platform' | 'session' | 'settings'>): UploadGate {
+}: UploadGateContext): UploadGate {
   let isMeteredWifiAllowed: boolean | null = null;
   let controller = new AbortController();
   const store = createStore(() => ({ status: computeStatus() }));
@@ -90,4 +94,13 @@ export function createUploadGate({
       controller.abort();
     },
   };
+}
+
+/** A gate for small transfers. It ignores the user's `wifiOnly`, so it opens on mobile data and metered Wi-Fi too. */
+export function createAnyConnectionGate({
+  platform,
+  session,
+}: Omit<UploadGateContext, 'settings'>): UploadGate {
+  const settings = createStore(() => ({ wifiOnly: false }));
+  return createUploadGate({ platform, session, settings });
 }

@@ -17,11 +17,16 @@ import {
 } from '@kerbline/contract';
 import { v4 as createUuid } from 'uuid';
 import type { Clock } from '../../platform/clock/clock';
+import type { WorkOrderDrafts } from './workOrderDrafts';
 import {
   addEdit,
   buildSyncedRecord,
   buildUnsentRecord,
+  discardDeletion,
   discardPendingEdit,
+  hasSynced,
+  isDeletionRefused,
+  isNeverSent,
   unblockEdit,
   type WorkOrderRecord,
 } from './workOrderRecord';
@@ -57,12 +62,13 @@ export interface WorkOrderActions {
   deleteWorkOrder(id: string): void;
   /** "Keep mine" or "Try again". Returns the order's id, which is new if the order was deleted remotely. */
   keepLocalEdit(id: string): string;
-  /** "Keep server" or "Discard". */
+  /** "Keep server", "Discard", or "Keep order" after a refused deletion. */
   discardLocalEdit(id: string): void;
 }
 
 export interface WorkOrderActionsOptions {
   repository: WorkOrderRepository;
+  drafts: WorkOrderDrafts;
   actor: WorkOrderActor;
   clock: Clock;
   onEdit(): void;
@@ -80,14 +86,10 @@ export function isActionAllowed(
     case 'edit':
       return canEditContent(order, actor);
     case 'delete':
-      return actor.role === 'admin' || isNeverSent(record);
+      return actor.role === 'admin' || !hasSynced(record);
     default:
       return SOURCE_STATUSES_BY_ACTION[action].includes(order.status);
   }
-}
-
-export function isNeverSent(record: WorkOrderRecord): boolean {
-  return record.base.version === 0 && record.sentMutation === null;
 }
 
 function isDeletedRemotely(record: WorkOrderRecord): boolean {
@@ -108,6 +110,7 @@ function removeAttachments(order: WorkOrder, keys: string[]): WorkOrderChanges {
 
 export function createWorkOrderActions({
   repository,
+  drafts,
   actor,
   clock,
   onEdit,
@@ -120,8 +123,8 @@ export function createWorkOrderActions({
     return entry;
   }
 
-  function saveRecords(...records: WorkOrderRecord[]): void {
-    repository.saveRecords(records);
+  function saveRecord(record: WorkOrderRecord): void {
+    repository.saveRecords([record]);
     onEdit();
   }
 
@@ -132,7 +135,7 @@ export function createWorkOrderActions({
   ): void {
     const changes = diffFields(order, workOrderChangesSchema.parse(values));
     if (listFields(changes).length > 0) {
-      saveRecords(
+      saveRecord(
         addEdit(record, { changes, editedAt: clock.now() }, seenVersion),
       );
     }
@@ -171,7 +174,7 @@ export function createWorkOrderActions({
   /** A tombstone is final, so the user's version continues as a new order of their own. */
   function recreateWorkOrder({ order, record }: WorkOrderEntry): string {
     const id = createUuid();
-    saveRecords({
+    saveRecord({
       ...buildRecord(id, order),
       pendingEdit: {
         changes: workOrderProgressSchema.parse(order),
@@ -190,11 +193,13 @@ export function createWorkOrderActions({
     if (record.blockReason === null) {
       saveChanges(entry, removeAttachments(order, record.refusedKeys));
     } else if (record.base.deletedAt !== null) {
-      saveRecords(buildSyncedRecord(record.base));
+      saveRecord(buildSyncedRecord(record.base));
     } else if (isNeverSent(record) || record.blockReason === 'not_found') {
       repository.removeRecord(id);
+    } else if (isDeletionRefused(record)) {
+      saveRecord(discardDeletion(record));
     } else {
-      saveRecords(discardPendingEdit(record));
+      saveRecord(discardPendingEdit(record));
     }
   }
 
@@ -203,7 +208,7 @@ export function createWorkOrderActions({
       if (repository.getEntry(id)) {
         throw new Error(`work order ${id} already exists`);
       }
-      saveRecords(buildRecord(id, buildWorkOrderContent(values)));
+      saveRecord(buildRecord(id, buildWorkOrderContent(values)));
       return id;
     },
     editWorkOrder: (id, changes, seenVersion) =>
@@ -224,13 +229,14 @@ export function createWorkOrderActions({
       } else {
         performAction(id, 'delete', { deletedAt: clock.now() });
       }
+      drafts.removeOrderDrafts(id);
     },
     keepLocalEdit(id) {
       const entry = requireEntry(id);
       if (isDeletedRemotely(entry.record)) {
         return recreateWorkOrder(entry);
       }
-      saveRecords(unblockEdit(entry.record));
+      saveRecord(unblockEdit(entry.record));
       return id;
     },
     discardLocalEdit,

@@ -38,6 +38,8 @@ export interface WorkOrderDrafts {
   getDraft(key: DraftKey): WorkOrderDraft | undefined;
   saveDraft(draft: WorkOrderDraft): void;
   removeDraft(key: DraftKey): void;
+  /** Removes the drafts of every form of one order. */
+  removeOrderDrafts(workOrderId: string): void;
   listDraftAttachmentKeys(): string[];
 }
 
@@ -65,6 +67,10 @@ export function createWorkOrderDrafts(
     saveDraft: draft =>
       store.setState({ drafts: [draft, ...listOtherDrafts(draft)] }),
     removeDraft: key => store.setState({ drafts: listOtherDrafts(key) }),
+    removeOrderDrafts: workOrderId =>
+      store.setState(({ drafts }) => ({
+        drafts: drafts.filter(draft => draft.workOrderId !== workOrderId),
+      })),
     listDraftAttachmentKeys: () =>
       store
         .getState()

@@ -2,11 +2,12 @@ import {
   applyEdit,
   attachmentKeySchema,
   listAttachmentKeys,
+  listFields,
+  pickFields,
   REFUSAL_REASONS,
   workOrderEditSchema,
   workOrderMutationSchema,
   workOrderSchema,
-  type RefusalReason,
   type WorkOrder,
   type WorkOrderEdit,
 } from '@kerbline/contract';
@@ -33,7 +34,44 @@ export type WorkOrderRecord = z.infer<typeof workOrderRecordSchema>;
 
 export type SyncState = 'local' | 'synced' | 'conflict' | 'refused';
 
+export function hasSynced(record: WorkOrderRecord): boolean {
+  return record.base.version > 0;
+}
+
+export function isNeverSent(record: WorkOrderRecord): boolean {
+  return !hasSynced(record) && record.sentMutation === null;
+}
+
+export function isDeletion(edit: WorkOrderEdit | null): boolean {
+  return edit?.changes.deletedAt !== undefined;
+}
+
+/**
+ * The order was deleted while its creation was unconfirmed. Nothing of it is sent. The record
+ * stays, so that the deletion is sent if a server copy ever shows that the creation arrived.
+ */
+export function isCreationCancelled(record: WorkOrderRecord): boolean {
+  return (
+    !hasSynced(record) &&
+    record.sentMutation !== null &&
+    isDeletion(record.pendingEdit)
+  );
+}
+
+/** The server has the order, and the user is not an admin. */
+export function isDeletionRefused(record: WorkOrderRecord): boolean {
+  return (
+    hasSynced(record) &&
+    record.blockReason === 'forbidden' &&
+    isDeletion(record.pendingEdit)
+  );
+}
+
+/** `synced` means that nothing is left to send or decide. */
 export function getSyncState(record: WorkOrderRecord): SyncState {
+  if (isCreationCancelled(record)) {
+    return 'synced';
+  }
   if (record.blockReason === 'conflict') {
     return 'conflict';
   }
@@ -46,10 +84,9 @@ export function getSyncState(record: WorkOrderRecord): SyncState {
 }
 
 export function hasSendableEdit(record: WorkOrderRecord): boolean {
-  return (
-    record.sentMutation !== null ||
-    (record.pendingEdit !== null && record.blockReason === null)
-  );
+  return record.sentMutation
+    ? !isCreationCancelled(record)
+    : record.pendingEdit !== null && record.blockReason === null;
 }
 
 /** The order as its user sees it: the local edits over the server copy. */
@@ -81,7 +118,7 @@ export function buildUnsentRecord(newOrder: WorkOrder): WorkOrderRecord {
   };
 }
 
-function mergeEdits(
+export function mergeEdits(
   earlier: WorkOrderEdit | null,
   later: WorkOrderEdit | null,
 ): WorkOrderEdit | null {
@@ -94,7 +131,7 @@ function mergeEdits(
   );
 }
 
-function listLocalKeys(record: WorkOrderRecord): string[] {
+export function listLocalKeys(record: WorkOrderRecord): string[] {
   return listAttachmentKeys({
     ...record.base,
     ...record.sentMutation?.changes,
@@ -102,7 +139,7 @@ function listLocalKeys(record: WorkOrderRecord): string[] {
   });
 }
 
-function dropUnreferencedKeys(record: WorkOrderRecord): WorkOrderRecord {
+export function dropUnreferencedKeys(record: WorkOrderRecord): WorkOrderRecord {
   const keys = listLocalKeys(record);
   // Discarding the edit that removes an attachment restores it, so it stays queued until that edit arrives.
   const restorableKeys = listLocalKeys({ ...record, pendingEdit: null });
@@ -114,12 +151,6 @@ function dropUnreferencedKeys(record: WorkOrderRecord): WorkOrderRecord {
     ),
     refusedKeys: record.refusedKeys.filter(key => keys.includes(key)),
   };
-}
-
-/** The queued attachments that the order still shows. Those of a blocked edit wait with it. */
-export function listSendableKeys(record: WorkOrderRecord): string[] {
-  const keys = record.blockReason ? [] : listLocalKeys(record);
-  return record.unsentKeys.filter(key => keys.includes(key));
 }
 
 /** `seenVersion` is the server version that the user saw when starting `edit`. */
@@ -143,82 +174,6 @@ export function addEdit(
   });
 }
 
-/** Turns the pending edit into `sentMutation`, unless an earlier mutation is unresolved. */
-export function prepareMutation(
-  record: WorkOrderRecord,
-  mutationId: string,
-): WorkOrderRecord {
-  const { base, sentMutation, pendingEdit, blockReason } = record;
-  if (sentMutation || !pendingEdit || blockReason) {
-    return record;
-  }
-  return {
-    ...record,
-    sentMutation: {
-      ...pendingEdit,
-      mutationId,
-      workOrderId: base.id,
-      baseVersion: base.version,
-    },
-    pendingEdit: null,
-  };
-}
-
-/**
- * Applies a server copy from a pull or from a mutation's reply. Any newer copy resolves
- * `sentMutation`: it either lists the mutation or has made its `baseVersion` stale.
- */
-export function receiveServerCopy(
-  record: WorkOrderRecord | undefined,
-  serverCopy: WorkOrder,
-): WorkOrderRecord {
-  if (!record) {
-    return buildSyncedRecord(serverCopy);
-  }
-  if (serverCopy.version <= record.base.version) {
-    return record;
-  }
-  const { sentMutation } = record;
-  const isApplied =
-    sentMutation !== null &&
-    serverCopy.recentMutationIds.includes(sentMutation.mutationId);
-  const isOwnVersion =
-    isApplied && serverCopy.version === sentMutation.baseVersion + 1;
-  const pendingEdit = isApplied
-    ? record.pendingEdit
-    : mergeEdits(sentMutation, record.pendingEdit);
-  const hasEditToKeep =
-    pendingEdit !== null && pendingEdit.changes.deletedAt === undefined;
-  if (serverCopy.deletedAt !== null && !hasEditToKeep) {
-    return buildSyncedRecord(serverCopy);
-  }
-  return dropUnreferencedKeys({
-    ...record,
-    base: serverCopy,
-    remoteVersion: isOwnVersion ? record.remoteVersion : serverCopy.version,
-    sentMutation: null,
-    pendingEdit,
-    blockReason: pendingEdit && !isOwnVersion ? 'conflict' : record.blockReason,
-  });
-}
-
-/** Stops resending the mutation and keeps its changes. */
-export function receiveRefusal(
-  record: WorkOrderRecord,
-  mutationId: string,
-  reason: RefusalReason,
-): WorkOrderRecord {
-  if (record.sentMutation?.mutationId !== mutationId) {
-    return record;
-  }
-  return {
-    ...record,
-    sentMutation: null,
-    pendingEdit: mergeEdits(record.sentMutation, record.pendingEdit),
-    blockReason: record.blockReason ?? reason,
-  };
-}
-
 /** "Keep mine" and "Try again": the changed fields will be sent on top of the newest server copy. */
 export function unblockEdit(record: WorkOrderRecord): WorkOrderRecord {
   return {
@@ -238,15 +193,19 @@ export function discardPendingEdit(record: WorkOrderRecord): WorkOrderRecord {
   });
 }
 
-export function resolveAttachment(
-  record: WorkOrderRecord,
-  key: string,
-  outcome: 'sent' | 'refused',
-): WorkOrderRecord {
-  return dropUnreferencedKeys({
+/** "Keep order": drops only the deletion, so that the edits made before it are still sent. */
+export function discardDeletion(record: WorkOrderRecord): WorkOrderRecord {
+  const { pendingEdit } = record;
+  const fields = listFields(pendingEdit?.changes ?? {}).filter(
+    field => field !== 'deletedAt',
+  );
+  if (!pendingEdit || fields.length === 0) {
+    return discardPendingEdit(record);
+  }
+  const changes = pickFields(pendingEdit.changes, fields);
+  return {
     ...record,
-    unsentKeys: record.unsentKeys.filter(unsentKey => unsentKey !== key),
-    refusedKeys:
-      outcome === 'refused' ? [...record.refusedKeys, key] : record.refusedKeys,
-  });
+    pendingEdit: { ...pendingEdit, changes },
+    blockReason: null,
+  };
 }

@@ -41,7 +41,7 @@ export interface WorkOrderService
   drafts: WorkOrderDrafts;
   view: StoreApi<WorkOrderView>;
   syncStatus: ReadonlyStore<SyncStatus>;
-  /** Syncs the records over any connection; attachments still follow the upload gate. Never rejects. */
+  /** Syncs the records over any connection; photos still follow the upload gate. Never rejects. */
   syncNow(): Promise<void>;
   dispose(): void;
 }
@@ -98,7 +98,8 @@ export function createWorkOrderService(
       cancelCleanup();
       attachmentFiles
         .removeUnusedFiles(
-          repository.getEntries(),
+          // An unsent deletion is not listed, and can still be refused.
+          [...repository.getEntries(), ...repository.getUnsentEntries()],
           drafts.listDraftAttachmentKeys(),
         )
         .catch(error =>
@@ -110,6 +111,7 @@ export function createWorkOrderService(
   return {
     ...createWorkOrderActions({
       repository,
+      drafts,
       actor: profile,
       clock,
       onEdit() {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useUserServices } from '../../../hooks/useServices';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 import { spacing } from '../../../theme';
-import { Banner, Card, Dialog } from '../../common';
+import { Banner, Button, Card, Dialog } from '../../common';
 import { ButtonRow } from '../ButtonRow';
 import { useSaveAction } from '../useSaveAction';
 import { getRefusalCause } from './refusalCause';
@@ -30,6 +30,24 @@ export function RefusalNotice({
     runAction(() => workOrders.discardLocalEdit(order.id));
   }
 
+  if (cause === 'deletion') {
+    return (
+      <Card style={styles.card}>
+        <Banner
+          tone="warning"
+          icon="trash"
+          title={t('refusal.deletionTitle')}
+          message={t('refusal.reasons.deletion')}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('refusal.keepOrder')}
+          onPress={discardEdit}
+        />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <Banner

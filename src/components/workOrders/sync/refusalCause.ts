@@ -1,10 +1,16 @@
-import type { WorkOrderRecord } from '../../../services/workOrders/workOrderRecord';
+import {
+  isDeletionRefused,
+  type WorkOrderRecord,
+} from '../../../services/workOrders/workOrderRecord';
 
 /** Selects the message for a record whose sync state is `refused`. */
-export function getRefusalCause({
-  blockReason,
-}: WorkOrderRecord): 'attachment' | 'forbidden' | 'notFound' | 'invalid' {
-  switch (blockReason) {
+export function getRefusalCause(
+  record: WorkOrderRecord,
+): 'attachment' | 'deletion' | 'forbidden' | 'notFound' | 'invalid' {
+  if (isDeletionRefused(record)) {
+    return 'deletion';
+  }
+  switch (record.blockReason) {
     case null:
       return 'attachment';
     case 'forbidden':

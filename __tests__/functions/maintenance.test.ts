@@ -32,6 +32,8 @@ import {
   storeRawImages,
 } from './inspectionFixtures';
 
+const SCHEDULED_EVENT = { scheduleTime: '2026-05-12T08:00:00Z' };
+
 const sharedAdmin = createAdminClient();
 let server: ObjectStoreServer;
 let admin: AdminClient;
@@ -64,9 +66,7 @@ function createHarness(elapsedDays = 0) {
 /** Returns the enqueued tasks. */
 async function runMaintenance(elapsedDays = 0) {
   const { functions, queue } = createHarness(elapsedDays);
-  await functions.runMaintenance.run({
-    scheduleTime: new Date().toISOString(),
-  });
+  await functions.runMaintenance.run(SCHEDULED_EVENT);
   return queue.pendingTasks;
 }
 
@@ -113,6 +113,25 @@ test('deletes the raw images of a deleted inspection', async () => {
   ).toEqual([]);
 });
 
+test.each(['raw/', 'raw/town/'])(
+  'deletes expired raw images that are listed after the directory marker %s',
+  async markerKey => {
+    const inspection = await storeInspection(admin, owner, {
+      status: 'failed',
+    });
+    await storeRawImages(admin, inspection);
+    await admin.objectStore.putObject(
+      markerKey,
+      Buffer.alloc(0),
+      'application/x-directory',
+    );
+    await runMaintenance(30);
+    expect(
+      await listObjectNames(admin.objectStore, buildRawPrefix(inspection)),
+    ).toEqual([]);
+  },
+);
+
 test('keeps old previews', async () => {
   const key = buildPreviewKey(
     await storeInspection(admin, owner, { status: 'analyzed' }),
@@ -132,6 +151,30 @@ test('starts the analysis of an inspection that is left at uploaded', async () =
     inspectionId: inspection.id,
     runIndex: 0,
     step: 0,
+  });
+});
+
+describe('with a malformed inspection at uploaded', () => {
+  // This id sorts before every UUID.
+  const getMalformedRef = () => admin.firestore.doc('inspections/0');
+
+  beforeEach(() => getMalformedRef().set({ status: 'uploaded' }));
+  afterEach(() => getMalformedRef().delete());
+
+  test('reports the failure', () => expect(runMaintenance()).rejects.toThrow());
+
+  test('still starts the analysis of the other inspections', async () => {
+    const { id } = await storeInspection(admin, owner, {
+      status: 'uploaded',
+      uploadedAt: 1,
+    });
+    const { functions, queue } = createHarness();
+    await Promise.allSettled([functions.runMaintenance.run(SCHEDULED_EVENT)]);
+    expect(queue.pendingTasks).toContainEqual({
+      inspectionId: id,
+      runIndex: 0,
+      step: 0,
+    });
   });
 });
 

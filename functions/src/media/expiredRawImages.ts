@@ -31,9 +31,10 @@ export async function deleteExpiredRawImages(
   const objectStore = await dependencies.objectStore.load();
   let deletedCount = 0;
   for await (const page of objectStore.listObjects(RAW_ROOT_PREFIX)) {
-    for (const inspectionId of new Set(
-      page.map(({ key }) => getRawKeyInspectionId(key)),
-    )) {
+    const inspectionIds = page.flatMap(
+      ({ key }) => getRawKeyInspectionId(key) ?? [],
+    );
+    for (const inspectionId of new Set(inspectionIds)) {
       const snapshot = await getInspectionRef(firestore, inspectionId).get();
       const status = snapshot.get('status');
       const expiredKeys = page

@@ -16,9 +16,10 @@ export function buildRawKey(
   return `${buildRawPrefix(inspection)}${seq}.jpg`;
 }
 
-export function getRawKeyInspectionId(rawKey: string): string {
+/** Returns null for a key above the inspections, such as the directory marker that a storage console creates. */
+export function getRawKeyInspectionId(rawKey: string): string | null {
   const [, , inspectionId] = rawKey.split('/');
-  return inspectionId;
+  return inspectionId || null;
 }
 
 export function buildPreviewPrefix({ orgId, id }: InspectionIdentity): string {

@@ -18,6 +18,8 @@ export const NON_MEMBER_NAMES = [
   'signedOut',
   ...STALE_CALLER_NAMES,
 ] as const;
+export const CALLER_NAMES = [...MEMBER_NAMES, ...NON_MEMBER_NAMES];
+export const NON_OWNER_NAMES = CALLER_NAMES.filter(name => name !== 'owner');
 
 /** Creates one caller of each kind that the rules and the functions must tell apart. */
 export async function createCallers(firestore: Firestore) {

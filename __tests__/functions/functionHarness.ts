@@ -5,7 +5,7 @@ import type {
 } from '@kerbline/contract';
 import type { CallableRequest } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
+import { MODEL_DIRECTORY } from '../../dev/analysis/modelDirectory';
 import type { AdminClient } from '../../dev/backend/adminClient';
 import { createDevDependencies } from '../../dev/functions/devDependencies';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -29,7 +29,7 @@ export function createFunctionHarness(
   const dependencies: FunctionDependencies = {
     ...createDevDependencies(app, {
       addresses,
-      modelDirectory: path.join(__dirname, '../../functions/models'),
+      modelDirectory: MODEL_DIRECTORY,
     }),
     limits: PRODUCTION_LIMITS,
     analysisQueue: queue,

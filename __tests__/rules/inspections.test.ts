@@ -8,16 +8,16 @@ import {
   type Inspection,
 } from '@kerbline/contract';
 import {
+  CALLER_NAMES,
   MEMBER_NAMES,
   NON_MEMBER_NAMES,
+  NON_OWNER_NAMES,
   STALE_CALLER_NAMES,
   type CallerName,
 } from '../functions/callers';
 import { buildCapture, buildInspection } from '../functions/inspectionFixtures';
 import { createRulesHarness, type RulesHarness } from './rulesHarness';
 
-const NON_OWNER_NAMES = ['colleague', 'admin', ...NON_MEMBER_NAMES] as const;
-const CALLER_NAMES = ['owner', ...NON_OWNER_NAMES] as const;
 const MAX_CHUNK_COUNT = getChunkCount(MAX_IMAGES_PER_INSPECTION);
 
 let rules: RulesHarness;

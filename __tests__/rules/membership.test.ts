@@ -1,8 +1,10 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { MEMBER_NAMES, NON_MEMBER_NAMES } from '../functions/callers';
+import {
+  CALLER_NAMES,
+  MEMBER_NAMES,
+  NON_MEMBER_NAMES,
+} from '../functions/callers';
 import { createRulesHarness, type RulesHarness } from './rulesHarness';
-
-const CALLER_NAMES = [...MEMBER_NAMES, ...NON_MEMBER_NAMES];
 
 let rules: RulesHarness;
 

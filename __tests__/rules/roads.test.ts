@@ -1,5 +1,9 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { MEMBER_NAMES, NON_MEMBER_NAMES } from '../functions/callers';
+import {
+  CALLER_NAMES,
+  MEMBER_NAMES,
+  NON_MEMBER_NAMES,
+} from '../functions/callers';
 import { createRulesHarness, type RulesHarness } from './rulesHarness';
 
 let harness: RulesHarness;
@@ -42,17 +46,14 @@ test.each(NON_MEMBER_NAMES)('%s cannot read the roads', async callerName => {
 });
 
 describe.each(['roadImports', 'roadTiles'])('%s', collectionName => {
-  test.each([...MEMBER_NAMES, ...NON_MEMBER_NAMES])(
-    '%s cannot write',
-    async callerName => {
-      const { orgId } = harness;
-      const collection = harness
-        .getDatabase(callerName)
-        .collection(collectionName);
+  test.each(CALLER_NAMES)('%s cannot write', async callerName => {
+    const { orgId } = harness;
+    const collection = harness
+      .getDatabase(callerName)
+      .collection(collectionName);
 
-      await assertFails(collection.add({ orgId, importId: 'import-2' }));
-      await assertFails(collection.doc(orgId).update({ importId: 'import-2' }));
-      await assertFails(collection.doc(orgId).delete());
-    },
-  );
+    await assertFails(collection.add({ orgId, importId: 'import-2' }));
+    await assertFails(collection.doc(orgId).update({ importId: 'import-2' }));
+    await assertFails(collection.doc(orgId).delete());
+  });
 });

@@ -39,11 +39,15 @@ async function readRecords(fileName) {
   return JSON.parse(await readFile(path.join(directory, fileName), 'utf8'));
 }
 
-test('writes masks and detections in source pixels', async () => {
+test('writes masks in source pixels', async () => {
   await analyzeFiles({ 'a.jpg': 'image' });
   expect(await readRecords('masks.json')).toEqual([
     { fileName: 'a.jpg', bbox: [1, 2, 3, 4] },
   ]);
+});
+
+test('writes detections in source pixels', async () => {
+  await analyzeFiles({ 'a.jpg': 'image' });
   expect(await readRecords('detections.json')).toEqual([
     {
       fileName: 'a.jpg',

@@ -5,6 +5,7 @@ import path from 'node:path';
 import releaseConfig from '../../firebase.json';
 import functionsManifest from '../../functions/package.json';
 import { getBuildOptions } from '../../functions/scripts/buildOptions';
+import { MODEL_DIRECTORY } from '../analysis/modelDirectory';
 import type { BackendAddresses } from './addresses';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
@@ -67,7 +68,7 @@ export async function createEmulatorProject(
   );
   await writeJsonFile(path.join(functionsDirectory, 'settings.json'), {
     addresses,
-    modelDirectory: path.join(REPOSITORY_DIRECTORY, 'functions/models'),
+    modelDirectory: MODEL_DIRECTORY,
   });
   await symlink(
     path.join(REPOSITORY_DIRECTORY, 'node_modules'),

@@ -1,6 +1,7 @@
 import type { DamageClassName } from '@kerbline/contract';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MAX_POTHOLE_FRAME_FRACTION } from '../../functions/src/analysis/damage/decodeDetections';
 import { computeFootprint } from '../../functions/src/analysis/grading/footprint';
 import { computeGrade } from '../../functions/src/analysis/grading/grade';
 import { computeSeverity } from '../../functions/src/analysis/grading/severity';
@@ -22,8 +23,6 @@ const CLASS_BY_MARKING_SUBTYPE = {
   stop_line: 'faded_stop_line',
   symbol: 'faded_symbol',
 } as const;
-/** The definition of `surface_breakup`: a pothole label that is larger than this. */
-const MAX_POTHOLE_FRAME_FRACTION = 0.04;
 
 interface CocoDataset {
   images: (ImageSize & { id: number; file_name: string })[];

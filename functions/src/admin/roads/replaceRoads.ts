@@ -2,11 +2,12 @@ import type { RoadImport, RoadTile } from '@kerbline/contract';
 import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
+import { DAY_MS } from '../../limits';
 import type { RoadsByTileKey } from './buildRoadTiles';
 
 const WRITE_OPTIONS = { concurrency: 20 };
 /** Younger tiles of another import can belong to one that is still running. */
-const ABANDONED_TILE_AGE_MS = 24 * 3_600_000;
+const ABANDONED_TILE_AGE_MS = DAY_MS;
 
 /** Makes `roadImport` the current import and returns the id of the one that it replaces. */
 function activateImport(

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { DAMAGE_CLASS_NAMES } from '@kerbline/contract';
 import { buildGreyImage } from '../../../../__tests__/support/testImages';
+import { MODEL_DIRECTORY } from '../../../../dev/analysis/modelDirectory';
 import { computeIou } from '../image/boxes';
 import {
   computeInputSize,
@@ -8,8 +9,6 @@ import {
   type DamageDetector,
 } from './damageDetector';
 import { readDamageModelSettings } from './damageModelSettings';
-
-const MODEL_DIRECTORY = join(__dirname, '../../../models');
 
 /** Asphalt under a sky, with a studded, dark-rimmed cover that fills `box`. */
 function drawManholeCover(width, height, box) {

@@ -14,8 +14,6 @@ import {
   type ModelPass,
 } from './decodeDetections';
 
-export type { DamageDetection };
-
 /** Passes that differ in scale and orientation make different errors, which fusion averages out. */
 const PASS_OPTIONS = [
   { pixelCount: 448 * 448, isMirrored: false },

@@ -14,7 +14,7 @@ import { fuseCandidates, type Candidate } from './fuseCandidates';
 /** Anchors under this confidence have no influence on any detection. */
 const MIN_CANDIDATE_CONFIDENCE = 0.03;
 /** The training labels have one code for potholes and lost surface; size tells them apart. */
-const MAX_POTHOLE_FRAME_FRACTION = 0.04;
+export const MAX_POTHOLE_FRAME_FRACTION = 0.04;
 
 export interface DamageDetection extends ScoredBox {
   className: DamageClassName;

@@ -22,7 +22,7 @@ const MIN_LUMA_RANGE = 32;
 const MAX_MASKED_ROAD_FRACTION = 0.8;
 const MIN_SHARPNESS = 0.33;
 
-export interface QualityMeasures {
+interface QualityMeasures {
   medianRoadLuma: number;
   /** From the 1st to the 99th percentile of the whole frame. */
   lumaRange: number;

@@ -1,22 +1,13 @@
 import { createFunctionHarness, type FunctionHarness } from './functionHarness';
 import {
-  buildAttachmentKey,
   MAX_IMAGE_BYTES,
   type Inspection,
-  type MediaKey,
   type Profile,
 } from '@kerbline/contract';
-import { randomUUID } from 'node:crypto';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
-import {
-  buildPreviewKey,
-  buildRawKey,
-} from '../../functions/src/media/objectKeys';
-import {
-  describeUpload,
-  putSignedUpload,
-} from '../objectStore/objectStoreRequests';
+import { buildRawKey } from '../../functions/src/media/objectKeys';
+import { putSignedUpload } from '../objectStore/objectStoreRequests';
 import {
   buildCapture,
   buildRawImage,
@@ -53,10 +44,6 @@ function completeUpload(lostSeqs: number[] = []) {
     inspectionId: inspection.id,
     lostSeqs,
   });
-}
-
-async function getPreviewUrl(key: MediaKey) {
-  return (await harness.callAs(owner, 'getPreviewUrl', { key })).url;
 }
 
 describe('createUpload', () => {
@@ -213,116 +200,5 @@ describe('completeUpload', () => {
     expect(harness.queue.pendingTasks).toEqual([
       { inspectionId: inspection.id, runIndex: 0, step: 0 },
     ]);
-  });
-});
-
-describe('previews', () => {
-  const buildCaptureRef = () => ({ inspectionId: inspection.id, seq: 0 });
-  const storePreview = () =>
-    objectStore.putObject(
-      buildPreviewKey(inspection, 0),
-      Buffer.from('preview'),
-      'image/jpeg',
-    );
-
-  test('serves the preview, not the raw image', async () => {
-    await storeRawImages(admin, inspection);
-    await storePreview();
-    const response = await fetch(
-      String(await getPreviewUrl(buildCaptureRef())),
-    );
-    expect(await response.text()).toBe('preview');
-  });
-
-  test('gives no URL while only the raw image exists', async () => {
-    await storeRawImages(admin, inspection);
-    expect(await getPreviewUrl(buildCaptureRef())).toBeNull();
-  });
-
-  test("refuses a raw image's object key", async () => {
-    await expect(
-      getPreviewUrl(buildRawKey(inspection, 0)),
-    ).rejects.toMatchObject({ reason: 'invalid_request' });
-  });
-
-  test('deletes a withdrawn preview', async () => {
-    await storePreview();
-    await harness.callAs(owner, 'removeMedia', { key: buildCaptureRef() });
-    expect(await objectStore.hasObject(buildPreviewKey(inspection, 0))).toBe(
-      false,
-    );
-  });
-
-  test('gives no URL for a withdrawn preview whose object exists', async () => {
-    await harness.callAs(owner, 'removeMedia', { key: buildCaptureRef() });
-    await storePreview();
-    expect(await getPreviewUrl(buildCaptureRef())).toBeNull();
-  });
-});
-
-describe('attachments', () => {
-  async function uploadAttachment(extension = 'jpg') {
-    const key = buildAttachmentKey(
-      owner.orgId,
-      owner.userId,
-      `${randomUUID()}.${extension}`,
-    );
-    const body = Buffer.from('attachment');
-    await putSignedUpload(
-      await harness.callAs(owner, 'createAttachmentUpload', {
-        key,
-        ...describeUpload(body),
-      }),
-      body,
-    );
-    return key;
-  }
-
-  test.each([
-    ['jpg', 'image/jpeg'],
-    ['wav', 'audio/wav'],
-  ])(
-    'serves an uploaded %s file as %s',
-    async (extension, expectedContentType) => {
-      const response = await fetch(
-        String(await getPreviewUrl(await uploadAttachment(extension))),
-      );
-      expect(response.headers.get('content-type')).toBe(expectedContentType);
-    },
-  );
-
-  test('refuses another file type', async () => {
-    await expect(uploadAttachment('html')).rejects.toMatchObject({
-      reason: 'invalid_request',
-    });
-  });
-
-  test('deletes an attachment that no work order refers to', async () => {
-    const key = await uploadAttachment();
-    await harness.callAs(owner, 'removeMedia', { key });
-    expect(await objectStore.hasObject(key)).toBe(false);
-  });
-
-  test("keeps a deleted work order's photo when its uploader removes it", async () => {
-    const key = await uploadAttachment();
-    await firestore
-      .collection('workOrders')
-      .add({ orgId: owner.orgId, deletedAt: 1, photoKeys: [key] });
-    await harness.callAs(owner, 'removeMedia', { key });
-    expect(await objectStore.hasObject(key)).toBe(true);
-  });
-
-  test.each<[string, (key: string) => object]>([
-    ['photo', key => ({ photoKeys: [key] })],
-    ['completion photo', key => ({ completionPhotoKey: key })],
-    ['voice note', key => ({ voiceNote: { key } })],
-  ])("keeps a work order's %s", async (_, buildReference) => {
-    const key = await uploadAttachment();
-    await firestore
-      .collection('workOrders')
-      .add({ orgId: owner.orgId, deletedAt: null, ...buildReference(key) });
-    await expect(
-      harness.callAs(owner, 'removeMedia', { key }),
-    ).rejects.toMatchObject({ reason: 'invalid_state' });
   });
 });

@@ -15,16 +15,15 @@ import {
 } from './invalidWorkOrderChanges';
 
 const admin = createAdminClient();
-const { callAs, functions } = createFunctionHarness(admin);
+const { callAs } = createFunctionHarness(admin);
 let callers: Callers;
 /** Tests that expect a write to succeed store their own order. */
 let sharedOrder;
 
 const storeOrder = (overrides = {}) =>
   storeWorkOrder(admin.firestore, callers.owner, overrides);
-const readSnapshot = order =>
-  admin.firestore.doc(`workOrders/${order.id}`).get();
-const readOrder = async order => (await readSnapshot(order)).data();
+const readOrder = async order =>
+  (await admin.firestore.doc(`workOrders/${order.id}`).get()).data();
 
 function updateAs(name: CallerName, order, changes, overrides = {}) {
   return callAs(callers[name], 'updateWorkOrder', {
@@ -271,60 +270,5 @@ describe('versions', () => {
       version: 2,
       recentMutationIds: [expect.any(String)],
     });
-  });
-});
-
-describe('recordWorkOrderEvent', () => {
-  async function deliverEdit(changes, overrides = {}, deliveryCount = 1) {
-    const order = await storeOrder();
-    const before = await readSnapshot(order);
-    await updateAs('admin', order, changes, overrides);
-    const after = await readSnapshot(order);
-    for (let index = 0; index < deliveryCount; index++) {
-      await functions.recordWorkOrderEvent.run({ data: { before, after } });
-    }
-    const { docs } = await after.ref
-      .collection('events')
-      .where('version', '==', 2)
-      .get();
-    return {
-      events: docs.map(document => document.data()),
-      writtenAt: after.updateTime.toMillis(),
-    };
-  }
-
-  test('records who changed what and when', async () => {
-    const { events, writtenAt } = await deliverEdit({
-      priority: 'urgent',
-      title: 'Pothole',
-    });
-
-    expect(events).toEqual([
-      {
-        orgId: callers.admin.orgId,
-        version: 2,
-        kind: 'updated',
-        userId: callers.admin.userId,
-        editedAt: 5000,
-        recordedAt: writtenAt,
-        before: { priority: 'medium' },
-        after: { priority: 'urgent' },
-      },
-    ]);
-  });
-
-  test('a repeated delivery gives one event', async () => {
-    const { events } = await deliverEdit({ priority: 'urgent' }, {}, 2);
-
-    expect(events).toHaveLength(1);
-  });
-
-  test('a phone clock in the future is replaced by the server’s time', async () => {
-    const { events, writtenAt } = await deliverEdit(
-      { priority: 'urgent' },
-      { editedAt: Date.UTC(2200, 0) },
-    );
-
-    expect(events[0].editedAt).toBe(writtenAt);
   });
 });

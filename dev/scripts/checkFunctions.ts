@@ -23,6 +23,34 @@ const manifestSchema = z.object({
   ),
 });
 
+/** Returns NAME@VERSION of each package that the lockfile of `directory` installs. */
+function listLockedPackages(directory: string): string[] {
+  const lockfile: { packages: Record<string, { version: string }> } =
+    JSON.parse(readFileSync(path.join(directory, 'package-lock.json'), 'utf8'));
+  return Object.entries(lockfile.packages)
+    .filter(([packagePath]) => packagePath.includes('node_modules/'))
+    .map(
+      ([packagePath, { version }]) =>
+        `${packagePath.split('node_modules/').at(-1)}@${version}`,
+    );
+}
+
+function assertTestedVersions(directory: string): void {
+  const testedPackages = new Set(listLockedPackages(REPOSITORY_DIRECTORY));
+  const deployedPackages = listLockedPackages(directory);
+  const untestedPackages = deployedPackages.filter(
+    name => !testedPackages.has(name),
+  );
+  if (untestedPackages.length > 0) {
+    throw new Error(
+      `the repository's package-lock.json lacks the deployed packages ${untestedPackages.join(', ')}`,
+    );
+  }
+  console.log(
+    `All ${deployedPackages.length} locked packages have the repository's versions.`,
+  );
+}
+
 /** Installs what `firebase deploy` would upload, outside the repository, and loads it there. */
 function checkFunctions(directory: string): void {
   function runCommand(
@@ -47,8 +75,9 @@ function checkFunctions(directory: string): void {
     recursive: true,
     filter: sourcePath => !ignore.includes(path.basename(sourcePath)),
   });
+  assertTestedVersions(directory);
   runCommand('npm', [
-    'install',
+    'ci',
     '--omit=dev',
     '--prefer-offline',
     '--no-audit',

@@ -1,6 +1,7 @@
 import { buildSync } from 'esbuild';
 import path from 'node:path';
 import { getBuildOptions } from './buildOptions';
+import { writeLockfile } from './writeLockfile';
 
 buildSync(
   getBuildOptions(
@@ -8,3 +9,4 @@ buildSync(
     path.join(__dirname, '../lib/index.js'),
   ),
 );
+writeLockfile(path.join(__dirname, '..'));

@@ -1,5 +1,52 @@
-import { generateCityOrders } from '../../../dev/workOrders/fixtures';
+import { generateCityOrders, OWNER } from '../../../dev/workOrders/fixtures';
 import { startSyncedDevice } from '../../../dev/workOrders/WorkOrderDevice';
+
+/** Written out, so that a change of the schema or of a builder cannot change it. */
+const VERSION_1_RECORD = {
+  version: 1,
+  value: {
+    base: {
+      id: 'order',
+      orgId: OWNER.orgId,
+      createdBy: OWNER.userId,
+      createdAt: 1000,
+      title: 'Pothole',
+      description: '',
+      category: 'pothole',
+      priority: 'medium',
+      lat: 47,
+      lng: 9,
+      needsPlacement: false,
+      photoKeys: [],
+      voiceNote: null,
+      captureRef: null,
+      defectId: null,
+      completionNote: null,
+      completionPhotoKey: null,
+      completedAt: null,
+      status: 'open',
+      assigneeId: null,
+      deletedAt: null,
+      updatedBy: OWNER.userId,
+      updatedAt: 1000,
+      completedBy: null,
+      version: 0,
+      recentMutationIds: [],
+    },
+    remoteVersion: 0,
+    sentMutation: {
+      changes: {},
+      editedAt: 1000,
+      mutationId: 'mutation',
+      workOrderId: 'order',
+      baseVersion: 0,
+    },
+    pendingEdit: { changes: { title: 'Edited' }, editedAt: 2000 },
+    blockReason: null,
+    unsentKeys: [],
+    refusedKeys: [],
+  },
+};
 
 test('saving one order among 2,000 is one storage write and no read', async () => {
   const { device } = await startSyncedDevice(generateCityOrders(2000));
@@ -30,6 +77,23 @@ test('a failed write throws and shows no change', async () => {
 
   expect(() => device.workOrders.startWork('order')).toThrow('EIO');
   expect(device.getEntry('order').order.status).toBe('open');
+});
+
+test('sends an unconfirmed order that was stored in format version 1', async () => {
+  const { server, device } = await startSyncedDevice([]);
+  device.platform.disk.setValue(
+    'workOrders',
+    'order',
+    JSON.stringify(VERSION_1_RECORD),
+  );
+
+  device.restartApp();
+  await server.runUntilIdle();
+
+  expect(server.history.map(order => order.title)).toEqual([
+    'Pothole',
+    'Edited',
+  ]);
 });
 
 describe.each([

@@ -25,7 +25,7 @@ export function MainHeader({
       style={[
         styles.header,
         {
-          marginTop: insets.top,
+          marginTop: Math.max(insets.top, spacing.xs),
           marginLeft: insets.left,
           marginRight: insets.right,
         },

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { SheetProvider } from '../components/common';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -20,9 +20,9 @@ export function NavigationRoot(): ReactElement {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useIsSignInRequired } from '../hooks/useIsSignInRequired';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -25,8 +26,9 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function RootNavigator(): ReactElement {
   const isSignInRequired = useIsSignInRequired();
   const isRecording = useIsRecording();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {isRecording && (
         <Stack.Screen
           name="Recording"

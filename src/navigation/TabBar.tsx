@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Icon,
   Touchable,
@@ -28,7 +28,8 @@ export function TabBar({
   const { isLandscape } = useLayout();
   return (
     <View
-      role="tablist"
+      // VoiceOver calls the items tabs only inside the iOS role `tabbar`.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) },

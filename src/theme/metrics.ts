@@ -13,6 +13,7 @@ export const radii = { inset: 14, card: 20, sheet: 28, full: 999 } as const;
 export const sizes = {
   /** The smallest touch target; crews wear gloves. */
   target: 48,
+  row: 52,
   button: 56,
   drivingTarget: 72,
   /** Forms, sheets and dialogs stop growing here in landscape and on tablets. */

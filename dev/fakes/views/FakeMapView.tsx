@@ -60,10 +60,11 @@ export function FakeMapView({
           key={marker.id}
           testID="map-marker"
           position={marker.position}
+          onDragStart={marker.onDragStart}
           onDragEnd={marker.onDragEnd}
         >
           <Pressable
-            accessibilityRole="button"
+            accessibilityRole={marker.onPress ? 'button' : 'image'}
             accessibilityLabel={marker.accessibilityLabel}
             onPress={() => marker.onPress?.()}
           >

@@ -36,7 +36,7 @@ export function TownMapMarker({
 
   return createPortal(
     <div
-      role="button"
+      role={onPress ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       onClick={() => onPress?.()}
     >

@@ -51,7 +51,12 @@ export function Panel({ phone }: PhoneProps): ReactElement {
         phone={phone}
         title="Phone"
         choices={['Network', 'App', 'Display', 'Free storage', 'Battery']}
-      />
+      >
+        <ActionButton
+          label="Press Android’s back button"
+          onRun={() => phone.platform.backButton.pressBack()}
+        />
+      </PanelCard>
       <PanelCard phone={phone} title="Hands-free">
         <HandsFreeControls phone={phone} />
       </PanelCard>

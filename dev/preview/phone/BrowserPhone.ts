@@ -1,4 +1,5 @@
 import { setLogLevel } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
 import {
   SimulatedPhone,
   type SimulatedPhoneOptions,
@@ -15,6 +16,10 @@ export class BrowserPhone extends SimulatedPhone {
   readonly config: PreviewConfig;
   readonly display = displayStore;
   readonly viewfinder: Viewfinder;
+  /** A message here replaces the app with the screen of a failed start. */
+  readonly startupError = createStore<string | null>(() => null);
+  /** False simulates an Android build without a Google Maps key. */
+  hasMapsKey = true;
 
   constructor(config: PreviewConfig, options?: Partial<SimulatedPhoneOptions>) {
     const { addresses, frames, trace } = config;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { CameraViewProps } from '../../../src/platform/camera/camera';
 import { systemClock } from '../../../src/platform/clock/clock';
 import type { PlatformViews } from '../../../src/platform/platform';
+import type { MapViewProps } from '../../../src/platform/map/map';
 import { createFakeViews } from '../../fakes/views/createFakeViews';
 import { useFakeCameraSession } from '../../fakes/views/useFakeCameraSession';
 import { waitForDelay } from '../../fakes/VirtualClock';
@@ -12,9 +13,11 @@ import type { BrowserPhone } from './BrowserPhone';
 import { createFileUri } from './objectUrls';
 
 export function createBrowserViews(
-  { platform, viewfinder }: BrowserPhone,
+  phone: BrowserPhone,
   frameIntervalMs: number,
 ): PlatformViews {
+  const { platform, viewfinder } = phone;
+
   async function streamFrames(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
       await viewfinder.loadCurrentFrame();
@@ -47,5 +50,13 @@ export function createBrowserViews(
     );
   }
 
-  return { ...createFakeViews(platform), CameraView, MapView: TownMapView };
+  function MapView(props: MapViewProps): ReactElement {
+    return phone.hasMapsKey ? (
+      <TownMapView {...props} />
+    ) : (
+      <View style={props.style}>{props.unavailableContent}</View>
+    );
+  }
+
+  return { ...createFakeViews(platform), CameraView, MapView };
 }

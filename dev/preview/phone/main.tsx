@@ -1,13 +1,12 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
-import { SimulatedApp } from '../../simulator/SimulatedApp';
 import { fetchApi, type PreviewConfig } from '../previewApi';
 import { blockRequestsWhileOffline } from './blockRequestsWhileOffline';
 import { BrowserPhone } from './BrowserPhone';
 import { createBrowserViews } from './createBrowserViews';
 import { connectDisplay } from './displayStore';
 import { openInteractivePhone } from './openInteractivePhone';
-import { SystemBars } from './SystemBars';
+import { PhoneScreen } from './PhoneScreen';
 
 declare global {
   interface Window {
@@ -41,13 +40,10 @@ window.mountPhone = async mode => {
     ...[...document.fonts].map(font => font.load()),
   ]);
   root.render(
-    <>
-      <SimulatedApp
-        phone={phone}
-        views={createBrowserViews(phone, FRAME_INTERVALS_MS[mode])}
-      />
-      <SystemBars phone={phone} />
-    </>,
+    <PhoneScreen
+      phone={phone}
+      views={createBrowserViews(phone, FRAME_INTERVALS_MS[mode])}
+    />,
   );
   return phone;
 };

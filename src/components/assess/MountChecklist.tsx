@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout';
 import { useMountAngle } from '../../hooks/useMountAngle';
@@ -24,18 +24,13 @@ function SensorItem({
   return (
     <Row
       {...item}
+      accessibilityLabel={
+        problem === null
+          ? t('checklist.done', { item: item.label })
+          : `${item.label}: ${problem}`
+      }
       accessory={
-        problem === null ? (
-          <View
-            accessible
-            role="img"
-            aria-label={t('checklist.done', { item: item.label })}
-          >
-            {checkMark}
-          </View>
-        ) : (
-          <Badge tone="warning" label={problem} />
-        )
+        problem === null ? checkMark : <Badge tone="warning" label={problem} />
       }
     />
   );

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { radii, spacing, TONES, useTheme, type ToneName } from '../../theme';
 import { Button, type ButtonProps } from './Button';
@@ -15,7 +17,7 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An inline notice with an optional remedy. */
+/** An inline notice with an optional remedy. A warning or an error is also announced. */
 export function Banner({
   tone,
   icon,
@@ -27,6 +29,8 @@ export function Banner({
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
   const { foreground, background } = TONES[tone];
+  const isProblem = tone === 'warning' || tone === 'error';
+  useAnnouncement(useIsFocused() && isProblem ? title : null);
   return (
     <View
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
@@ -47,7 +51,7 @@ export function Banner({
           <Button
             variant="text"
             size="small"
-            style={isNarrow && styles.actionBelow}
+            style={isNarrow ? styles.actionBelow : styles.actionBeside}
             {...action}
           />
         )}
@@ -61,13 +65,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.inset,
   },
   body: { flex: 1 },
   horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { paddingVertical: 10 },
+  actionBeside: { marginRight: -spacing.sm },
   actionBelow: {
     alignSelf: 'flex-start',
     marginLeft: -spacing.sm,

@@ -57,7 +57,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[size], styles[variant], style]}
     >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
       <Typography
         variant={textVariant}

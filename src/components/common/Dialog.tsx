@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,10 +17,12 @@ interface DialogProps {
   message: string;
   /** Shown above the cancel button, most likely first. */
   actions: ButtonProps[];
+  buttonSize?: ButtonProps['size'];
   cancelLabel?: string;
   onCancel(): void;
 }
 
+/** Waits while another screen, such as the editor that the Bluetooth button opens, covers its own. */
 export function Dialog({
   isVisible,
   icon,
@@ -27,11 +30,13 @@ export function Dialog({
   title,
   message,
   actions,
+  buttonSize,
   cancelLabel,
   onCancel,
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -39,7 +44,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       onRequestClose={onCancel}
     >
       <ScrollView
@@ -47,6 +52,7 @@ export function Dialog({
         contentContainerStyle={styles.scrollContent}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        onAccessibilityEscape={onCancel}
       >
         <Card style={styles.dialog}>
           <ToneIcon name={icon} tone={tone} size={56} />
@@ -58,10 +64,11 @@ export function Dialog({
           </Typography>
           <View style={styles.actions}>
             {actions.map(action => (
-              <Button key={action.label} {...action} />
+              <Button key={action.label} size={buttonSize} {...action} />
             ))}
             <Button
               variant="secondary"
+              size={buttonSize}
               label={cancelLabel ?? t('cancel')}
               onPress={onCancel}
             />

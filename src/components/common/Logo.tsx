@@ -6,7 +6,7 @@ const CENTRE_LINE_COLOR = '#9BF0B4';
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 76 76">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 76 76">
       <Rect width={76} height={76} rx={21} fill={lightColors.primary} />
       <Path
         d="M29 20 17 56M47 20l12 36"

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { createStyleHook, radii, spacing } from '../../theme';
+import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -9,10 +9,14 @@ import { Typography } from './Typography';
 export interface RowProps {
   label: string;
   icon?: IconName;
+  /** Shown in place of `icon`. */
+  symbol?: ReactNode;
   description?: string;
   value?: string;
   /** Replaces the chevron that a pressable row shows; null shows nothing. */
   accessory?: ReactNode;
+  /** Defaults to the texts of the row. */
+  accessibilityLabel?: string;
   onPress?(): void;
   role?: Extract<Role, 'button' | 'switch' | 'radio' | 'checkbox'>;
   isChecked?: boolean;
@@ -22,9 +26,11 @@ export interface RowProps {
 export function Row({
   label,
   icon,
+  symbol,
   description,
   value,
   accessory,
+  accessibilityLabel = [label, value, description].filter(Boolean).join(', '),
   onPress,
   role = 'button',
   isChecked,
@@ -42,6 +48,7 @@ export function Row({
   );
   const content = (
     <>
+      {symbol}
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} color={isDestructive ? 'error' : 'accent'} />
@@ -66,13 +73,16 @@ export function Row({
     </>
   );
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return (
+      <View accessible aria-label={accessibilityLabel} style={styles.row}>
+        {content}
+      </View>
+    );
   }
   return (
     <Touchable
       role={role}
-      aria-label={[label, value].filter(Boolean).join(', ')}
-      accessibilityHint={description}
+      aria-label={accessibilityLabel}
       aria-checked={isChecked}
       hasHaptic={role !== 'button'}
       onPress={onPress}
@@ -89,7 +99,7 @@ const useStyles = createStyleHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      minHeight: 52,
+      minHeight: sizes.row,
       paddingHorizontal: spacing.md,
       paddingVertical: 6,
       borderRadius: radii.inset,

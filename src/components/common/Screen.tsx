@@ -20,6 +20,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a map, camera or list, which fills the screen and applies the bottom inset itself. */
   isScrollable?: boolean;
+  /** Suspends scrolling while a child is dragged. */
+  isScrollLocked?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isScrollLocked = false,
   scrollRef: providedScrollRef,
   children,
 }: ScreenProps): ReactElement {
@@ -44,7 +47,7 @@ export function Screen({
       style={[
         styles.screen,
         {
-          paddingTop: insets.top,
+          paddingTop: Math.max(insets.top, spacing.xs),
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -55,6 +58,7 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           {...revealProps}
+          scrollEnabled={!isScrollLocked}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyleHook, radii, sizes, spacing } from '../../theme';
+import { createStyleHook, radii, sizes } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -42,18 +42,21 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             hasHaptic
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.target}
           >
-            {option.icon && <Icon name={option.icon} size={14} color={color} />}
-            <Typography
-              variant="label"
-              color={color}
-              maxFontSizeMultiplier={1.5}
-            >
-              {option.label}
-            </Typography>
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.icon && (
+                <Icon name={option.icon} size={14} color={color} />
+              )}
+              <Typography
+                variant="label"
+                color={color}
+                maxFontSizeMultiplier={1.5}
+              >
+                {option.label}
+              </Typography>
+            </View>
           </Touchable>
         );
       })}
@@ -66,11 +69,16 @@ const useStyles = createStyleHook(colors =>
     track: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      padding: 3,
-      borderRadius: sizes.target / 2,
+      borderRadius: radii.sheet,
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.surface,
+    },
+    target: {
+      flexGrow: 1,
+      minWidth: sizes.target,
+      minHeight: sizes.target,
+      padding: 3,
     },
     segment: {
       flexGrow: 1,
@@ -78,9 +86,9 @@ const useStyles = createStyleHook(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
-      minHeight: sizes.target - 2 * spacing.xs,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: 5,
       borderRadius: radii.full,
+      backgroundColor: colors.surface,
     },
     selected: { backgroundColor: colors.primary },
   }),

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useRef,
@@ -14,10 +15,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { sizes, spacing } from '../../theme';
 import { RoundButton } from './RoundButton';
-import { SheetBackground, SheetHandle } from './SheetSurface';
+import { useSheetRegistration } from './SheetProvider';
+import { SHEET_SURFACE_PROPS } from './SheetSurface';
 import { Typography } from './Typography';
 
 export interface SheetProps {
@@ -31,13 +34,14 @@ export interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
+    <View aria-hidden style={styles.backdrop}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+      />
+    </View>
   );
 }
 
@@ -54,16 +58,20 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  useBackButton(isVisible, onClose);
+  // The Bluetooth button can open another screen at any time, which the sheet must not cover.
+  const isOpen = useIsFocused() && isVisible;
+  useBackButton(isOpen, onClose);
+  useSheetRegistration(isOpen);
+  useAnnouncement(isOpen ? title : null);
 
   // An open BottomSheetModal reads a shared value during render when `topInset` changes.
   const [topInset, setTopInset] = useState(insets.top);
-  if (!isVisible && topInset !== insets.top) {
+  if (!isOpen && topInset !== insets.top) {
     setTopInset(insets.top);
   }
 
   useEffect(() => {
-    if (!isVisible) {
+    if (!isOpen) {
       return;
     }
     const modal = modalRef;
@@ -76,7 +84,7 @@ export function Sheet({
         modal.current?.dismiss();
       }
     };
-  }, [isVisible]);
+  }, [isOpen]);
 
   function handleDismiss(): void {
     isPresentedRef.current = false;
@@ -88,12 +96,10 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      {...SHEET_SURFACE_PROPS}
       topInset={topInset + spacing.sm}
       onDismiss={handleDismiss}
       backdropComponent={Backdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
       style={{
         marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
       }}
@@ -128,6 +134,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   header: {
     flexDirection: 'row',

@@ -1,20 +1,26 @@
-// The library's own background and handle are announced by screen readers, in English.
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook, radii } from '../../theme';
 
-export function SheetBackground({
-  style,
-}: BottomSheetBackgroundProps): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.background, style]} />;
 }
 
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   const styles = useStyles();
   return <View style={styles.handle} />;
 }
+
+/** Replaces the library's defaults, which screen readers announce as an English "Bottom Sheet" slider. */
+export const SHEET_SURFACE_PROPS = {
+  accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+};
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({

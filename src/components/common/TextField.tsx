@@ -98,7 +98,7 @@ const useStyles = createStyleHook(colors =>
       color: colors.onSurface,
     },
     multilineInput: {
-      minHeight: 96,
+      minHeight: 76,
       maxHeight: 220,
       paddingVertical: spacing.md,
       textAlignVertical: 'top',

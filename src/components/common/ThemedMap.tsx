@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usePlatformViews } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import type { MapViewProps } from '../../platform/map/map';
-import { useTheme } from '../../theme';
-import { StateMessage } from './StateMessage';
+import { spacing, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
 
 type ThemedMapProps = Omit<
   MapViewProps,
@@ -15,7 +17,7 @@ type ThemedMapProps = Omit<
 export function ThemedMap(props: ThemedMapProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = usePlatformViews();
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const mapStyle = useSetting('mapStyle');
   return (
     <MapView
@@ -23,8 +25,24 @@ export function ThemedMap(props: ThemedMapProps): ReactElement {
       mapStyle={mapStyle}
       isDark={isDark}
       unavailableContent={
-        <StateMessage icon="map" tone="neutral" title={t('mapUnavailable')} />
+        <View
+          style={[styles.unavailable, { backgroundColor: colors.surfaceInset }]}
+        >
+          <Icon name="map" size={24} color="onSurfaceVariant" />
+          <Typography variant="label" color="onSurfaceVariant" align="center">
+            {t('mapUnavailable')}
+          </Typography>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unavailable: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

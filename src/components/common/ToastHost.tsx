@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { sizes, spacing } from '../../theme';
+import { MOTION_DURATION_MS, sizes, spacing } from '../../theme';
 import { Card } from './Card';
 import { ToneIcon } from './ToneIcon';
 import { Typography } from './Typography';
@@ -53,7 +54,14 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  return (
+    <Toast
+      config={toastConfig}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={insets.top + spacing.xs}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,6 +18,7 @@ export * from './RowGroup';
 export * from './Screen';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './SheetSurface';
 export * from './SkeletonBlock';
 export * from './StateMessage';

@@ -37,6 +37,7 @@ export function ActiveNoteCard({
         </View>
         <Typography
           color={text ? 'onSurface' : 'onSurfaceVariant'}
+          ellipsizeMode="head"
           numberOfLines={isCompact ? 1 : undefined}
         >
           {text || t(`note.${note.mode}Hint`)}

@@ -28,7 +28,7 @@ export function MarkDamageControls({
     state => state.problem !== null,
   );
   const transcriptionOn = useSetting('transcriptionOn');
-  useAnnouncement(result && t(result));
+  useAnnouncement(result === 'saved' ? t('saved') : null);
   return (
     <>
       <ActiveNoteCard isCompact />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LoadStatus } from '../../hooks/useResults';
-import { SkeletonBlock, StateMessage } from '../common';
+import { Badge, SkeletonBlock, StateMessage } from '../common';
 
 interface LoadStatusMessageProps {
   status: Exclude<LoadStatus, 'ready'>;
@@ -22,10 +22,16 @@ export function LoadStatusMessage({
       return (
         <View
           accessible
+          aria-busy
           aria-label={t('common:loading')}
           style={styles.skeleton}
         >
-          <SkeletonBlock height="100%" radius={0} />
+          <SkeletonBlock
+            height="100%"
+            radius={0}
+            style={StyleSheet.absoluteFill}
+          />
+          <Badge icon="map" label={t('common:loading')} />
         </View>
       );
     case 'offline':
@@ -50,4 +56,6 @@ export function LoadStatusMessage({
   }
 }
 
-const styles = StyleSheet.create({ skeleton: { flex: 1 } });
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SheetBackground, SheetHandle } from '../common';
+import { SHEET_SURFACE_PROPS } from '../common';
 
 interface MapPanelProps {
   /** Heights in ascending order; the panel opens at the first. */
@@ -19,14 +19,12 @@ export function MapPanel({
 }: MapPanelProps): ReactElement {
   return (
     <BottomSheet
-      accessible={false}
+      {...SHEET_SURFACE_PROPS}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose={onClose !== undefined}
       onClose={onClose}
       backgroundStyle={styles.background}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
     >
       {children}
     </BottomSheet>

@@ -37,11 +37,13 @@ function WorkOrderRowContent({
     origin && !order.needsPlacement
       ? formatDistance(computeDistanceM(origin, order))
       : null;
+  const category = t(`categories.${order.category}`);
+  const locationText = order.needsPlacement
+    ? t('list.needsPlacement')
+    : roadName;
   const subtitle = [
     isNarrow && distance,
-    order.needsPlacement
-      ? t('list.needsPlacement')
-      : (roadName ?? t(`categories.${order.category}`)),
+    locationText ?? category,
     order.assigneeId === profile.userId
       ? t('list.assignedToYou')
       : formatDate(order.createdAt),
@@ -57,6 +59,7 @@ function WorkOrderRowContent({
     t('list.priorityLabel', { priority: t(`priorities.${order.priority}`) }),
     t(`statuses.${order.status}`),
     !isNarrow && distance,
+    locationText !== null && category,
     subtitle,
     t(`syncStates.${syncState}`),
     refusal,

@@ -71,6 +71,7 @@ export function NativeMapMarker({
       stopPropagation
       draggable={marker.onDragEnd !== undefined}
       onPress={() => marker.onPress?.()}
+      onDragStart={() => marker.onDragStart?.()}
       onDragEnd={event =>
         marker.onDragEnd?.(toPosition(event.nativeEvent.coordinate))
       }
@@ -78,7 +79,7 @@ export function NativeMapMarker({
       <View
         collapsable={false}
         accessible
-        accessibilityRole="button"
+        accessibilityRole={marker.onPress ? 'button' : 'image'}
         accessibilityLabel={marker.accessibilityLabel}
       >
         {marker.content}

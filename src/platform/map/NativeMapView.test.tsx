@@ -3,8 +3,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import LibraryMapView, { MapMarker, MapPolyline } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createNativeViews } from '../nativeViews';
 import { MAP_PALETTES } from './mapPalette';
+
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const CENTER = { lat: 47.16, lng: 9.51 };
 const COORDINATE = { latitude: 47.16, longitude: 9.51 };
@@ -82,6 +85,15 @@ test('holds a move until the native map is ready', () => {
   expect(animateToRegion.mock.lastCall[0].longitudeDelta).toBeCloseTo(
     (2 * 360) / 2 ** 10,
   );
+});
+
+test('moves without animation when motion is reduced', () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  const ref = createRef();
+  renderMap({ ref });
+  emitMapEvent('mapReady');
+  act(() => ref.current.moveTo({ center: CENTER, zoom: 10 }));
+  expect(animateToRegion).toHaveBeenLastCalledWith(expect.anything(), 0);
 });
 
 test('does not report a marker press as a map press', () => {

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { MapLine, MapTarget, MapViewProps } from './map';
 import { getMapAppearance } from './nativeMapAppearance';
 import { toPosition, toRegion, toViewport } from './nativeMapGeometry';
@@ -55,6 +56,7 @@ function MeasuredMap({
 }: MeasuredMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const visibleSize = {
     width: size.width,
     height: Math.max(1, size.height - padding.top - padding.bottom),
@@ -67,7 +69,7 @@ function MeasuredMap({
   const animateToTarget = useEffectEvent((target: MapTarget) =>
     mapRef.current?.animateToRegion(
       toRegion(computeViewport(target, visibleSize)),
-      MOVE_DURATION_MS,
+      moveDurationMs,
     ),
   );
   // The native map drops commands until it is ready.

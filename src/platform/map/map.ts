@@ -37,7 +37,8 @@ export interface MapMarker {
   content: ReactElement;
   accessibilityLabel: string;
   onPress?(): void;
-  /** Makes the marker draggable. */
+  onDragStart?(): void;
+  /** Makes the marker draggable, also on a map that is not interactive. */
   onDragEnd?(position: LatLng): void;
 }
 
@@ -53,7 +54,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /** Shown in place of the map when the build has no Google Maps key. */
   unavailableContent: ReactElement;
-  /** Defaults to true. */
+  /** Whether the user can pan and zoom. Defaults to true. */
   isInteractive?: boolean;
   /** Points covered by overlays; targets are fitted into the remaining area. */
   padding?: { top: number; bottom: number };

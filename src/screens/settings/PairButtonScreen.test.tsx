@@ -12,6 +12,14 @@ async function openPairing(options) {
   return phone;
 }
 
+test('leads to the Bluetooth settings', async () => {
+  const phone = await openPairing();
+
+  await pressButton(/^Connect it/);
+
+  expect(phone.platform.hardwareKeys.openSettingsCount).toBe(1);
+});
+
 test('confirms the button that is pressed during the test', async () => {
   const phone = await openPairing();
   await pressButton('Test the button');

@@ -127,19 +127,19 @@ describe('sounds off', () => {
 describe('Wi-Fi only upload', () => {
   test('stays on when the warning is cancelled', async () => {
     await openSettings();
-    await pressControl('switch', 'Wi-Fi only upload');
+    await pressControl('switch', /^Wi-Fi only upload/);
 
     await pressControl('button', 'Cancel');
 
     expect(
-      screen.getByRole('switch', { name: 'Wi-Fi only upload' }),
+      screen.getByRole('switch', { name: /^Wi-Fi only upload/ }),
     ).toBeChecked();
   });
 
   test('opens the upload gate on mobile data once it is off', async () => {
     const phone = await openSettings();
     phone.setConnection('cellular');
-    await pressControl('switch', 'Wi-Fi only upload');
+    await pressControl('switch', /^Wi-Fi only upload/);
 
     await pressControl('button', 'Use mobile data');
 
@@ -148,7 +148,7 @@ describe('Wi-Fi only upload', () => {
 
   test('survives a restart', async () => {
     const phone = await openSettings();
-    await pressControl('switch', 'Wi-Fi only upload');
+    await pressControl('switch', /^Wi-Fi only upload/);
     await pressControl('button', 'Use mobile data');
 
     phone.restartApp();

@@ -56,7 +56,7 @@ export function ExportButton({
             description={t(`export.${format}`)}
             accessory={
               isPending && variables === format ? (
-                <ActivityIndicator color={colors.accent} />
+                <ActivityIndicator aria-hidden color={colors.accent} />
               ) : undefined
             }
             onPress={() => {

@@ -7,6 +7,7 @@ import type { NetworkInspection } from '../../../services/results/networkInspect
 import { spacing } from '../../../theme';
 import { Card, Icon, Typography } from '../../common';
 import { GradeBadge } from '../GradeBadge';
+import { useResultLabels } from '../useResultLabels';
 
 export function NetworkInspectionCard({
   inspection,
@@ -16,10 +17,16 @@ export function NetworkInspectionCard({
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const { formatDateTime, formatDistance } = useFormatters();
+  const { formatGrade } = useResultLabels();
+  const details = `${formatDateTime(inspection.startedAt)} · ${formatDistance(inspection.distanceM)}`;
   const name = inspection.name ?? t('inspection');
   return (
     <Card
-      accessibilityLabel={t('network.open', { name })}
+      accessibilityLabel={[
+        t('network.open', { name }),
+        details,
+        formatGrade(inspection.meanGrade),
+      ].join(', ')}
       onPress={() =>
         navigation.navigate('Inspection', { inspectionId: inspection.id })
       }
@@ -31,7 +38,7 @@ export function NetworkInspectionCard({
             {name}
           </Typography>
           <Typography variant="caption" color="onSurfaceVariant">
-            {`${formatDateTime(inspection.startedAt)} · ${formatDistance(inspection.distanceM)}`}
+            {details}
           </Typography>
         </View>
         <GradeBadge grade={inspection.meanGrade} />

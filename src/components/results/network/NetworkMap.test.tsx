@@ -53,7 +53,7 @@ test('opens the newest inspection of a tapped road', async () => {
   await openMapOfRoadDrivenTwice();
 
   pressMap(route.getPose(50));
-  await pressButton('Open Newer');
+  await pressButton(/^Open Newer, /);
 
   expect(await screen.findByText('Road condition')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { computeLinesBounds } from '@kerbline/contract';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   useNetworkLoader,
   useRoadNetwork,
@@ -23,12 +24,15 @@ import { NetworkInspectionCard } from './NetworkInspectionCard';
 import { NetworkStatusCard } from './NetworkStatusCard';
 
 const MAX_LINE_COUNT = 300;
-const MAP_PADDING = { top: LEGEND_HEIGHT, bottom: 84 };
+const FOOTER_HEIGHT = 84;
+/** In landscape the footer is a card at the side, which leaves the map its height. */
+const LANDSCAPE_FOOTER_WIDTH = 280;
 
 /** The organisation's inspections in their grade colours, newest on top. */
 export function NetworkMap(): ReactElement {
   const { t } = useTranslation('results');
   const { inspections, lines } = useRoadNetwork();
+  const { isLandscape } = useLayout();
   const loader = useNetworkLoader();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -71,10 +75,15 @@ export function NetworkMap(): ReactElement {
   return (
     <View style={styles.map}>
       <ThemedMap
+        // A rotation fits the network again.
+        key={String(isLandscape)}
         ref={mapRef}
         accessibilityLabel={t('network.label')}
         initialTarget={{ bounds }}
-        padding={MAP_PADDING}
+        padding={{
+          top: LEGEND_HEIGHT,
+          bottom: isLandscape ? 0 : FOOTER_HEIGHT,
+        }}
         lines={mapLines}
         onPress={position =>
           viewport &&
@@ -86,7 +95,7 @@ export function NetworkMap(): ReactElement {
       <GradeLegend
         hasNotRated={drawnLines.some(({ band }) => band === 'notRated')}
       />
-      <View style={styles.footer}>
+      <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <RoundButton
           icon="expand"
           label={t('network.showAll')}
@@ -115,5 +124,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  landscapeFooter: { maxWidth: LANDSCAPE_FOOTER_WIDTH },
   showAll: { alignSelf: 'flex-end' },
 });

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Loadable } from '../../../hooks/useResults';
 import { useRoadName } from '../../../hooks/useRoadName';
@@ -10,14 +9,12 @@ import {
 } from '../../../services/results/gradedLines';
 import type { ImageSelection } from '../../../services/results/imageSelection';
 import { findWorstSegments } from '../../../services/results/worstSegments';
-import { createStyleHook, radii, spacing } from '../../../theme';
-import { Icon, Row, SkeletonBlock, Touchable, Typography } from '../../common';
+import { sizes } from '../../../theme';
+import { Row, SkeletonBlock, Typography } from '../../common';
 import { GradeDot } from '../GradeBadge';
 import { LoadProblemBanner } from '../LoadProblemBanner';
 import { useResultLabels } from '../useResultLabels';
 import { SummarySection } from './SummarySection';
-
-const ROW_HEIGHT = 56;
 
 function SegmentRow({
   line,
@@ -26,7 +23,6 @@ function SegmentRow({
   line: SegmentLine;
   onPress(): void;
 }): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('results');
   const { formatNumber } = useFormatters();
   const { formatGrade, formatStretch } = useResultLabels();
@@ -36,26 +32,23 @@ function SegmentRow({
     roadName,
     formatStretch(segment),
     t('summary.defectCount', { count: segment.defectCount }),
-  ].filter(Boolean);
+  ].filter(text => text !== null);
   return (
-    <Touchable
-      aria-label={[title, ...details, formatGrade(segment.grade)].join(', ')}
+    <Row
+      symbol={
+        <GradeDot
+          band={line.band}
+          label={formatNumber(segment.grade ?? 0, 1)}
+          size={36}
+        />
+      }
+      label={title}
+      description={details.join(' · ')}
+      accessibilityLabel={[title, ...details, formatGrade(segment.grade)].join(
+        ', ',
+      )}
       onPress={onPress}
-      style={styles.row}
-    >
-      <GradeDot
-        band={line.band}
-        label={formatNumber(segment.grade ?? 0, 1)}
-        size={36}
-      />
-      <View style={styles.texts}>
-        <Typography variant="label">{title}</Typography>
-        <Typography variant="caption" color="onSurfaceVariant">
-          {details.join(' · ')}
-        </Typography>
-      </View>
-      <Icon name="chevron-right" size={13} color="onSurfaceVariant" />
-    </Touchable>
+    />
   );
 }
 
@@ -77,7 +70,7 @@ export function WorstSegments({
   }
   return (
     <SummarySection title={t('summary.worstSegments')}>
-      {status === 'loading' && <SkeletonBlock height={ROW_HEIGHT} />}
+      {status === 'loading' && <SkeletonBlock height={sizes.row} />}
       {status === 'ready' && worstLines.length === 0 && (
         <Typography color="onSurfaceVariant">
           {t('summary.noWorstSegments')}
@@ -103,20 +96,3 @@ export function WorstSegments({
     </SummarySection>
   );
 }
-
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      minHeight: ROW_HEIGHT,
-      paddingLeft: 10,
-      paddingRight: spacing.md,
-      paddingVertical: 6,
-      borderRadius: radii.inset,
-      backgroundColor: colors.surfaceInset,
-    },
-    texts: { flex: 1 },
-  }),
-);

@@ -7,7 +7,7 @@ import {
   CATEGORY_BY_CLASS,
   isDamageClass,
 } from '../../../services/results/damage';
-import { createStyleHook, radii } from '../../../theme';
+import { createStyleHook, radii, sizes } from '../../../theme';
 import { Icon, Row, SkeletonBlock, type RowProps } from '../../common';
 import { CATEGORY_ICONS } from '../../workOrders/categoryIcons';
 import { LoadProblemBanner } from '../LoadProblemBanner';
@@ -78,7 +78,7 @@ export function DamageList({
     );
   }
   if (!ratings.value) {
-    return <SkeletonBlock height={53} />;
+    return <SkeletonBlock height={sizes.row} />;
   }
   if (ratings.value.length === 0) {
     return line.band === 'notRated' ? (

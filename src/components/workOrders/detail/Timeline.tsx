@@ -9,7 +9,7 @@ import {
   useWorkOrderEvents,
 } from '../../../hooks/useWorkOrders';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
-import { createStyleHook, spacing } from '../../../theme';
+import { createStyleHook, sizes, spacing } from '../../../theme';
 import {
   Banner,
   RowGroup,
@@ -111,7 +111,7 @@ export function Timeline({
           />
         ))}
       </View>
-      {isLoading && <SkeletonBlock height={52} />}
+      {isLoading && <SkeletonBlock height={sizes.row} />}
       {isPaused && events.length === 0 && (
         <Banner tone="neutral" icon="wifi" title={t('history.offline')} />
       )}

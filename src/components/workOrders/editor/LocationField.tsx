@@ -1,29 +1,35 @@
-import type { WorkOrderContent } from '@kerbline/contract';
+import type { LatLng, WorkOrderContent } from '@kerbline/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout';
 import { useRoadName } from '../../../hooks/useRoadName';
 import { createStyleHook, radii, spacing } from '../../../theme';
-import { Field, Icon, Touchable, Typography } from '../../common';
+import { Field, Icon, RoundButton, Touchable, Typography } from '../../common';
 import { LocationPreview } from '../map/LocationPreview';
 
-const MAP_HEIGHT = 96;
+const MAP_HEIGHT = 116;
 
 interface LocationFieldProps {
   content: WorkOrderContent;
   isGpsUnavailable: boolean;
   isInvalid: boolean;
+  onDragStart(): void;
+  onDragEnd(position: LatLng): void;
 }
 
-/** Shows the pin, or why there is none. A tap opens the location picker. */
+/** Shows the draggable pin, or why there is none. A tap opens the location picker. */
 export function LocationField({
   content,
   isGpsUnavailable,
   isInvalid,
+  onDragStart,
+  onDragEnd,
 }: LocationFieldProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('workOrders');
+  const { isNarrow } = useLayout();
   const navigation = useNavigation();
   const { lat, lng, category, priority, needsPlacement } = content;
   const roadName = useRoadName(needsPlacement ? null : content);
@@ -58,13 +64,25 @@ export function LocationField({
     );
   }
   return (
-    <Field label={[t('fields.location'), roadName].filter(Boolean).join(' · ')}>
-      <Touchable aria-label={t('editor.adjustOnMap')} onPress={openPicker}>
-        <LocationPreview pin={content} height={MAP_HEIGHT} />
-        <View style={styles.adjustIcon}>
-          <Icon name="up-down-left-right" size={14} />
-        </View>
-      </Touchable>
+    <Field
+      label={[t('fields.location'), roadName].filter(Boolean).join(' · ')}
+      note={isNarrow ? undefined : t('editor.dragHint')}
+    >
+      <View>
+        <LocationPreview
+          pin={content}
+          height={MAP_HEIGHT}
+          onPress={openPicker}
+          onDragStart={onDragStart}
+          onDragEnd={onDragEnd}
+        />
+        <RoundButton
+          icon="up-right-and-down-left-from-center"
+          label={t('editor.adjustOnMap')}
+          onPress={openPicker}
+          style={styles.enlargeButton}
+        />
+      </View>
     </Field>
   );
 }
@@ -83,18 +101,6 @@ const useStyles = createStyleHook(colors =>
       borderColor: colors.outlineStrong,
     },
     invalid: { borderColor: colors.error },
-    adjustIcon: {
-      position: 'absolute',
-      top: spacing.sm,
-      right: spacing.sm,
-      width: 36,
-      height: 36,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.full,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.surface,
-    },
+    enlargeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   }),
 );

@@ -1,20 +1,28 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MapHandle } from '../../../platform/map/map';
+import type { MapHandle, MapMarker } from '../../../platform/map/map';
 import { createStyleHook, radii } from '../../../theme';
 import { ThemedMap } from '../../common';
 import { buildStreetTarget } from './mapTargets';
 import { buildPinMarker, type Pin } from './markers';
 
-/** A small map that stays centred on `pin`. It takes no gestures, so the screen scrolls over it. */
+interface LocationPreviewProps extends Pick<
+  MapMarker,
+  'onDragStart' | 'onDragEnd'
+> {
+  pin: Pin;
+  height: number;
+  onPress?(): void;
+}
+
+/** A small map that stays centred on `pin`. It does not pan, so the screen scrolls over it. */
 export function LocationPreview({
   pin,
   height,
-}: {
-  pin: Pin;
-  height: number;
-}): ReactElement {
+  onPress,
+  ...dragHandlers
+}: LocationPreviewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('workOrders');
   const mapRef = useRef<MapHandle>(null);
@@ -34,9 +42,11 @@ export function LocationPreview({
         markers={[
           {
             ...buildPinMarker('pin', pin, {}),
+            ...dragHandlers,
             accessibilityLabel: t('picker.pin'),
           },
         ]}
+        onPress={onPress}
         style={styles.map}
       />
     </View>
@@ -50,7 +60,6 @@ const useStyles = createStyleHook(colors =>
       borderWidth: 1,
       borderColor: colors.outline,
       overflow: 'hidden',
-      pointerEvents: 'none',
     },
     map: { flex: 1 },
   }),

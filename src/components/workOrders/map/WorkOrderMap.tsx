@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
+import { useUserServices } from '../../../hooks/useServices';
 import type {
   MapHandle,
   MapMarker,
@@ -27,9 +28,9 @@ import { CreateButton } from '../list/CreateButton';
 import type { WorkOrderViewProps } from '../list/WorkOrderList';
 import { WorkOrderRow } from '../WorkOrderRow';
 import {
+  buildAreaTarget,
   buildOrdersTarget,
   buildStreetTarget,
-  WORLD_TARGET,
 } from './mapTargets';
 import {
   buildClusterMarker,
@@ -52,11 +53,12 @@ export function WorkOrderMap({
 }: WorkOrderViewProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const { isLandscape } = useLayout();
+  const { roads } = useUserServices();
   const mapRef = useRef<MapHandle>(null);
   const [initialTarget] = useState(
     () =>
       buildOrdersTarget(entries) ??
-      (position ? buildStreetTarget(position) : WORLD_TARGET),
+      (position ? buildStreetTarget(position) : buildAreaTarget(roads)),
   );
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -1,11 +1,11 @@
 import { computeBounds, type LatLng } from '@kerbline/contract';
 import type { MapTarget } from '../../../platform/map/map';
+import type { Roads } from '../../../services/roads/roads';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 
 const STREET_ZOOM = 17;
 
-/** For a user with neither a position nor an order. */
-export const WORLD_TARGET: MapTarget = { center: { lat: 40, lng: 0 }, zoom: 2 };
+const WORLD_TARGET: MapTarget = { center: { lat: 40, lng: 0 }, zoom: 2 };
 
 export function buildStreetTarget({ lat, lng }: LatLng): MapTarget {
   return { center: { lat, lng }, zoom: STREET_ZOOM };
@@ -19,4 +19,10 @@ export function buildOrdersTarget(
     entries.map(entry => entry.order).filter(order => !order.needsPlacement),
   );
   return bounds && { bounds };
+}
+
+/** For a user with neither a position nor an order. */
+export function buildAreaTarget(roads: Roads): MapTarget {
+  const bounds = roads.getBounds();
+  return bounds ? { bounds } : WORLD_TARGET;
 }

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../../hooks/useServices';
-import { createStyleHook, radii, spacing } from '../../../theme';
+import { createStyleHook, radii, sizes, spacing } from '../../../theme';
 import type { PhotoFormRoute } from '../../../types/workOrderRoutes';
 import { Field, Icon, showToast, Touchable } from '../../common';
 import { PhotoButton } from './PhotoButton';
 
-const TILE_SIZE = 72;
+/** The remove button's target takes one quarter of a tile. */
+const TILE_SIZE = 2 * sizes.target + spacing.xs;
 
 interface PhotoFieldProps {
   label: string;
@@ -75,11 +76,12 @@ export function PhotoField({
             />
             <Touchable
               aria-label={t('photos.remove', { number: index + 1 })}
-              hitSlop={10}
               onPress={() => onRemove(key)}
               style={styles.remove}
             >
-              <Icon name="xmark" size={13} color="onFill" />
+              <View style={styles.removeIcon}>
+                <Icon name="xmark" size={13} color="onFill" />
+              </View>
             </Touchable>
           </View>
         ))}
@@ -113,8 +115,14 @@ const useStyles = createStyleHook(colors =>
     },
     remove: {
       position: 'absolute',
-      top: spacing.xs,
-      right: spacing.xs,
+      top: 0,
+      right: 0,
+      width: sizes.target,
+      height: sizes.target,
+      alignItems: 'flex-end',
+      padding: spacing.xs,
+    },
+    removeIcon: {
       width: 28,
       height: 28,
       alignItems: 'center',

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import {
@@ -18,6 +19,20 @@ test('warns early when storage is low', async () => {
   });
 
   expect(await screen.findByText('Storage is low')).toBeVisible();
+});
+
+test('announces the storage warning', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await renderOfflineApp({
+    beforeLaunch: phone => (phone.platform.disk.freeBytes = 1e9),
+  });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Storage is low',
+    ),
+  );
 });
 
 test('shows the GPS accuracy', async () => {

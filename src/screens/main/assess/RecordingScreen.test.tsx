@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import { startRecording } from '../../../../__tests__/support/surveyActions';
@@ -113,12 +113,9 @@ test('says that nothing is queued after a Stop without images', async () => {
 });
 
 test('asks before Back stops the recording', async () => {
-  const os = jest.replaceProperty(Platform, 'OS', 'android');
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  const phone = await renderRecording().finally(() => os.restore());
-  const [, pressBack] = addBackListener.mock.lastCall;
+  const phone = await renderRecording();
 
-  pressBack();
+  phone.platform.backButton.pressBack();
 
   expect(await screen.findByText('Stop recording?')).toBeVisible();
   expect(phone.user.recorder.store.getState().recording).not.toBeNull();

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +20,7 @@ export function RecordingScreen(): ReactElement | null {
   const { recorder } = useUserServices();
   const recording = useStore(recorder.store, state => state.recording);
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
-  const confirmStop = useCallback(() => setIsConfirmingStop(true), []);
-  useBackButton(true, confirmStop);
+  useBackButton(true, () => setIsConfirmingStop(true));
 
   if (!recording) {
     return null;
@@ -47,7 +46,7 @@ export function RecordingScreen(): ReactElement | null {
         </View>
       </View>
       <Dialog
-        isVisible={isConfirmingStop}
+        isVisible={isConfirmingStop && recording.status !== 'stopping'}
         icon="circle-stop"
         title={t('confirmStop.title')}
         message={t('confirmStop.message')}
@@ -58,6 +57,7 @@ export function RecordingScreen(): ReactElement | null {
             onPress: recorder.stop,
           },
         ]}
+        buttonSize="driving"
         cancelLabel={t('confirmStop.cancel')}
         onCancel={() => setIsConfirmingStop(false)}
       />

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import { addInspection } from '../../../../__tests__/support/surveyActions';
@@ -33,6 +34,28 @@ test('lists the newest inspection first, with its extent and status', async () =
   const rows = await screen.findAllByLabelText(/, Queued$/);
   expect(rows[0]).toHaveAccessibleName(/^Newer, Today, .*, 4\sm, 1\simage,/);
   expect(rows[1]).toHaveAccessibleName(/^Older, .*, 1\.2\skm, 300\simages,/);
+});
+
+describe('a screen reader is told', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  beforeEach(() => announce.mockClear());
+
+  test('what an upload is waiting for', async () => {
+    addInspection(await renderUploads(), 3);
+
+    await waitFor(() =>
+      expect(announce).toHaveBeenCalledWith('Waiting for Wi-Fi'),
+    );
+  });
+
+  test('when an upload has ended', async () => {
+    const phone = await renderUploads();
+    const { id } = addInspection(phone, 3, { name: 'North' });
+
+    phone.user.inspections.updateInspection(id, CONFIRMED);
+
+    expect(announce).toHaveBeenCalledWith('North: Uploaded');
+  });
 });
 
 test.each([

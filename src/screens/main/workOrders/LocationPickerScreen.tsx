@@ -11,9 +11,9 @@ import {
   Typography,
 } from '../../../components/common';
 import {
+  buildAreaTarget,
   buildOrdersTarget,
   buildStreetTarget,
-  WORLD_TARGET,
 } from '../../../components/workOrders/map/mapTargets';
 import {
   buildPinMarker,
@@ -33,7 +33,7 @@ export function LocationPickerScreen({
   const { category, priority } = route.params;
   const styles = useStyles();
   const { t } = useTranslation('workOrders');
-  const { workOrders } = useUserServices();
+  const { roads, workOrders } = useUserServices();
   const mapRef = useRef<MapHandle>(null);
   const userPosition = useUserPosition();
   const { requestPosition, accessDialog } = usePositionRequest(userPosition);
@@ -43,7 +43,7 @@ export function LocationPickerScreen({
   const [initialTarget] = useState(() =>
     position
       ? buildStreetTarget(position)
-      : (buildOrdersTarget(workOrders.getEntries()) ?? WORLD_TARGET),
+      : (buildOrdersTarget(workOrders.getEntries()) ?? buildAreaTarget(roads)),
   );
 
   function movePinToUser(): void {

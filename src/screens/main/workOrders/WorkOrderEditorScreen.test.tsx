@@ -1,8 +1,10 @@
 import { offsetPosition } from '@kerbline/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   fillField,
   pressButton,
+  pressControl,
 } from '../../../../__tests__/support/controlActions';
 import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
 import {
@@ -99,6 +101,34 @@ test('a new order ignores a cached fix from the previous site', async () => {
   expect(listOrders(phone)).toMatchObject([SITE]);
 });
 
+describe('dragging the pin', () => {
+  const isFormScrollable = () =>
+    screen
+      .UNSAFE_getAllByType(ScrollView)
+      .every(view => view.props.scrollEnabled !== false);
+
+  test('moves the order', async () => {
+    const phone = await openEditorAtSite();
+    await fillField('Title', 'Pothole');
+    const expectedPosition = offsetPosition(SITE, 90, 30);
+
+    fireEvent(screen.getByTestId('map-marker'), 'dragEnd', expectedPosition);
+    await saveOrder();
+
+    expect(listOrders(phone)).toMatchObject([expectedPosition]);
+  });
+
+  test('keeps the form from scrolling until the pin is dropped', async () => {
+    await openEditorAtSite();
+
+    fireEvent(screen.getByTestId('map-marker'), 'dragStart');
+    expect(isFormScrollable()).toBe(false);
+
+    fireEvent(screen.getByTestId('map-marker'), 'dragEnd', SITE);
+    expect(isFormScrollable()).toBe(true);
+  });
+});
+
 test('a double tap on Save creates one order', async () => {
   const phone = await openEditorAtSite();
   await fillField('Title', 'Pothole');
@@ -173,6 +203,26 @@ test('takes at most five photos', async () => {
 
   expect(await screen.findByText('5 of 5')).toBeVisible();
   expect(screen.queryByLabelText('Take photo')).toBeNull();
+});
+
+describe('the photo viewer', () => {
+  beforeEach(async () => {
+    const phone = await openEditorAtSite();
+    phone.platform.photos.selection = [0, 1, 2].map(buildSampleJpeg);
+    await pressButton('Choose from library');
+    await screen.findByText('3 of 5');
+    await pressButton('Open photo 2');
+  });
+
+  test('opens on the tapped photo', async () => {
+    expect(await screen.findByText('Photo 2 of 3')).toBeVisible();
+  });
+
+  test('switches to the photo of a thumbnail', async () => {
+    await pressControl('radio', 'Photo 3 of 3');
+
+    expect(await screen.findByText('Photo 3 of 3')).toBeVisible();
+  });
 });
 
 test('a draft survives an app kill', async () => {

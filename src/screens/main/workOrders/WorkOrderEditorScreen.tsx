@@ -1,6 +1,7 @@
 import {
   computeDistanceM,
   MAX_PHOTO_COUNT,
+  type LatLng,
   type WorkOrderContent,
 } from '@kerbline/contract';
 import { useIsFocused } from '@react-navigation/native';
@@ -44,6 +45,7 @@ export function WorkOrderEditorScreen({
   const runAction = useSaveAction();
   const scrollRef = useRef<ScrollView>(null);
   const [isConfirmingDuplicate, setIsConfirmingDuplicate] = useState(false);
+  const [isDraggingPin, setIsDraggingPin] = useState(false);
   const editor = useWorkOrderEditor(params);
   const { draft, content, duplicate } = editor;
   const { control, formState, getValues, handleSubmit, setValue } = draft.form;
@@ -58,11 +60,14 @@ export function WorkOrderEditorScreen({
   const addPhoto = (key: string): void =>
     setValue('photoKeys', [...getValues('photoKeys'), key]);
   useRouteResult(params.capturedPhotoKey, addPhoto);
-  useRouteResult(params.pickedPosition, ({ lat, lng }) => {
+
+  function placePin({ lat, lng }: LatLng): void {
+    setIsDraggingPin(false);
     setValue('lat', lat);
     setValue('lng', lng);
     setValue('needsPlacement', false, { shouldValidate: true });
-  });
+  }
+  useRouteResult(params.pickedPosition, placePin);
 
   function saveOrder(
     validContent: WorkOrderContent,
@@ -119,6 +124,7 @@ export function WorkOrderEditorScreen({
   return (
     <Screen
       scrollRef={scrollRef}
+      isScrollLocked={isDraggingPin}
       header={
         <NavigationBar
           title={editor.isNew ? t('editor.newTitle') : t('editor.editTitle')}
@@ -136,7 +142,10 @@ export function WorkOrderEditorScreen({
         descriptionAccessory={<MicrophoneButton dictation={dictation} />}
       />
       {dictation.problem && (
-        <DictationProblemBanner problem={dictation.problem} />
+        <DictationProblemBanner
+          key={dictation.problem}
+          problem={dictation.problem}
+        />
       )}
       {content.voiceNote && (
         <VoiceNoteCard
@@ -148,6 +157,8 @@ export function WorkOrderEditorScreen({
         content={content}
         isGpsUnavailable={editor.isGpsUnavailable}
         isInvalid={formState.errors.needsPlacement !== undefined}
+        onDragStart={() => setIsDraggingPin(true)}
+        onDragEnd={placePin}
       />
       {duplicate && (
         <DuplicateNotice

@@ -197,6 +197,17 @@ describe('detail', () => {
     expect(await screen.findByText(expectedStatus)).toBeVisible();
   });
 
+  test('says so when the open order is deleted meanwhile', async () => {
+    const phone = await openTab(RECORDS, ADMIN);
+    await openWorkOrder('Drain');
+
+    phone.user.workOrders.deleteWorkOrder('Drain');
+
+    expect(
+      await screen.findByText('This order is no longer here'),
+    ).toBeVisible();
+  });
+
   test('deletes an order after a confirmation', async () => {
     await openTab(RECORDS, ADMIN);
     await openWorkOrder('Drain');

@@ -2,6 +2,7 @@ import type { JSHandle, Page } from 'playwright-core';
 import type { DeviceSettings } from '../../src/store/settingsStore';
 import { DISPLAYS, type DisplayName } from '../preview/display';
 import type { BrowserPhone } from '../preview/phone/BrowserPhone';
+import { auditScreen } from './auditScreen';
 import type { Variant } from './scenario';
 
 const QUIET_PERIOD_MS = 250;
@@ -42,13 +43,17 @@ async function saveScreenshot(page: Page, path: string): Promise<void> {
   await page.screenshot({ path, animations: 'disabled' });
 }
 
-/** Writes `PATH_PREFIX.light.png`, `PATH_PREFIX.dark.png` and one file per variant, all of one instant. */
+/**
+ * Writes `PATH_PREFIX.light.png`, `PATH_PREFIX.dark.png` and one file per variant, all of one
+ * instant, and returns their accessibility problems.
+ */
 export async function captureScreen(
   page: Page,
   phoneHandle: JSHandle<BrowserPhone>,
   pathPrefix: string,
   variants: Variant[],
-): Promise<void> {
+): Promise<string[]> {
+  const problems: string[] = [];
   const original = await phoneHandle.evaluate(
     async ({ clock, services, viewfinder }) => {
       const { isPaused } = clock;
@@ -72,13 +77,21 @@ export async function captureScreen(
     );
   }
 
+  async function saveVariant(suffix: string): Promise<void> {
+    const path = `${pathPrefix}.${suffix}.png`;
+    await saveScreenshot(page, path);
+    for (const problem of await auditScreen(page)) {
+      problems.push(`${path}: ${problem}`);
+    }
+  }
+
   await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, `${pathPrefix}.dark.png`);
+  await saveVariant('dark');
   await page.emulateMedia({ colorScheme: 'light' });
-  await saveScreenshot(page, `${pathPrefix}.light.png`);
+  await saveVariant('light');
   for (const variant of variants) {
     await setDisplay(variant);
-    await saveScreenshot(page, `${pathPrefix}.${variant}.png`);
+    await saveVariant(variant);
   }
   if (variants.length > 0) {
     await setDisplay('portrait');
@@ -87,4 +100,5 @@ export async function captureScreen(
   await phoneHandle.evaluate(({ clock }, isPaused) => {
     clock.isPaused = isPaused;
   }, original.isPaused);
+  return problems;
 }

@@ -1,13 +1,11 @@
 import { CAPTURE_INTERVAL_M, inspectionSchema } from '@kerbline/contract';
 import assert from 'node:assert/strict';
 import { fetchSignInCode } from '../backend/inboxClient';
-import type { Scenario } from './scenario';
+import { SERVER_TIMEOUT_MS, type Scenario } from './scenario';
 
 const DRIVE_DISTANCE_M = 60;
 /** The first fix after the vehicle starts to move arrives up to a second, or 8 m, later. */
 const IMAGE_COUNT_TOLERANCE = 4;
-/** Each function, and each model, starts cold. */
-const SERVER_TIMEOUT_MS = 300_000;
 
 /** A driver's whole job, through the real screens, functions and models. */
 export const mainJobScenario: Scenario = {

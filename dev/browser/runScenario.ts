@@ -72,8 +72,8 @@ function collectConsoleProblems(
 }
 
 /**
- * Runs `scenario` on a new phone and returns its failure, console errors and warnings.
- * Screenshot paths start with `pathPrefix`.
+ * Runs `scenario` on a new phone and returns its failure, console errors and warnings, and
+ * accessibility problems. Screenshot paths start with `pathPrefix`.
  */
 export async function runScenario(
   { admin, browser, previewUrl }: ScenarioEnvironment,
@@ -107,8 +107,15 @@ export async function runScenario(
       organisation,
       page,
       control: phoneHandle.evaluate.bind(phoneHandle),
-      capture: (name, variants = []) =>
-        captureScreen(page, phoneHandle, `${pathPrefix}-${name}`, variants),
+      async capture(name, variants = []) {
+        const screenProblems = await captureScreen(
+          page,
+          phoneHandle,
+          `${pathPrefix}-${name}`,
+          variants,
+        );
+        screenProblems.forEach(problem => problems.add(problem));
+      },
     });
   } catch (error) {
     const path = `${pathPrefix}-${scenario.name}.failure.png`;

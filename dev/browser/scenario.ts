@@ -5,6 +5,9 @@ import type { BrowserPhone } from '../preview/phone/BrowserPhone';
 import type { MemberName, SeedOrganisation } from '../seed/organisations';
 import type { SeedPart } from '../seed/seedOrganisation';
 
+/** Covers the cold start of a function and its models. */
+export const SERVER_TIMEOUT_MS = 300_000;
+
 /** `small` is 320x568 in German; `largeText` is 200% text. */
 export type Variant = Exclude<DisplayName, 'portrait'>;
 

@@ -18,6 +18,7 @@ export const scenarios: Scenario[] = [
       await capture('start-warnings', ['small']);
 
       await control(({ platform }) => {
+        platform.gravity.setState({ x: 0, y: -2, z: -9.6 });
         platform.disk.freeBytes = 27e9;
         platform.camera.session.setState({ error: new Error('camera in use') });
       });
@@ -35,7 +36,7 @@ export const scenarios: Scenario[] = [
 
       await tap('Start');
       await waitForText('Camera access is off');
-      await capture('camera-denied', ['small', 'landscape']);
+      await capture('camera-denied', ['small', 'landscape', 'largeText']);
 
       await control(({ platform }) => {
         platform.permissions.setStatus('camera', 'granted');
@@ -66,33 +67,6 @@ export const scenarios: Scenario[] = [
       await control(phone => (phone.platform.disk.freeBytes = 400e6));
       await waitForText('This phone is full');
       await capture('storage-full');
-    },
-  },
-  {
-    name: 'endings',
-    beforeLaunch: phone => phone.setConnection('cellular'),
-    async run({ tap, waitForText, capture, control }) {
-      await tap('Start');
-      await tap('Stop');
-      await waitForText('Nothing was recorded');
-      await capture('nothing-recorded');
-
-      await tap('Close');
-      await tap('Start');
-      await waitForText('Recording');
-      await control(async phone => {
-        await phone.drive(80);
-        await phone.park();
-        phone.restartApp();
-      });
-      await waitForText('Recording was interrupted');
-      await capture('interrupted', ['small']);
-
-      await tap('Resume');
-      await waitForText('Recording');
-      await control(phone => (phone.platform.disk.freeBytes = 400e6));
-      await waitForText('Stopped: this phone is full');
-      await capture('stopped-storage-full', ['small']);
     },
   },
 ];

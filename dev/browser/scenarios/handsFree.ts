@@ -1,7 +1,9 @@
 import { SIMULATED_BUTTON_ID } from '../../simulator/simulatedButtonId';
-import type { Scenario } from '../scenario';
-
-type ScenarioContext = Parameters<Scenario['run']>[0];
+import {
+  SERVER_TIMEOUT_MS,
+  type Scenario,
+  type ScenarioContext,
+} from '../scenario';
 
 async function pressPairedButton({
   control,
@@ -24,7 +26,7 @@ export const scenarios: Scenario[] = [
       await tap('Settings');
       await tap('Bluetooth button');
       await waitForText('Steps');
-      await capture('pairing-steps', ['small']);
+      await capture('pairing-steps', ['small', 'largeText']);
 
       await tap('Test the button');
       await waitForText('Press the button now');
@@ -39,7 +41,13 @@ export const scenarios: Scenario[] = [
       await waitForText('Button paired');
       await capture('pairing-done');
 
+      await control(phone =>
+        phone.platform.permissions.setStatus('microphone', 'blocked'),
+      );
       await tap('Done');
+      await waitForText('Allow the microphone');
+      await capture('paired-without-microphone');
+
       await tap('Voice language');
       await waitForText('Polish');
       await capture('voice-language');
@@ -59,7 +67,17 @@ export const scenarios: Scenario[] = [
       await capture('editor-listening', ['small']);
       await tap('Stop voice note');
 
-      await control(phone => phone.setConnection('none'));
+      await control(phone => {
+        phone.setConnection('none');
+        phone.platform.audioRecorder.startError = new Error(
+          'microphone in use',
+        );
+      });
+      await tap('Record a voice note');
+      await scrollTo('The voice note failed');
+      await capture('editor-note-failed');
+
+      await control(phone => (phone.platform.audioRecorder.startError = null));
       await tap('Record a voice note');
       await waitForText('Recording voice note');
       await control(phone => phone.clock.advanceBy(8000));
@@ -67,6 +85,10 @@ export const scenarios: Scenario[] = [
       await tap('Stop voice note');
       await scrollTo('Transcription pending');
       await capture('editor-pending');
+
+      await tap('Record a voice note');
+      await scrollTo('This order already has a recording');
+      await capture('editor-second-recording');
 
       await control(phone =>
         phone.platform.permissions.setStatus('microphone', 'blocked'),
@@ -80,6 +102,10 @@ export const scenarios: Scenario[] = [
       await tap(/^Marked damage, /);
       await waitForText('Transcription pending');
       await capture('detail-pending');
+
+      await control(phone => phone.setConnection('cellular'));
+      await waitForText('Voice note attached', SERVER_TIMEOUT_MS);
+      await capture('detail-without-transcript');
     },
   },
   {

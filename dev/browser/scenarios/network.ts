@@ -2,6 +2,7 @@ import { buildSampleResults } from '../../fakes/sampleResults';
 import { storeSampleResults } from '../../seed/storeSampleResults';
 import { createRoute } from '../../world/route';
 import { getTownLoop } from '../../world/town';
+import { holdRequests } from '../holdRequests';
 import type { Scenario, ScenarioContext, UserActions } from '../scenario';
 
 async function openNetworkMap({ tap }: UserActions): Promise<void> {
@@ -20,7 +21,7 @@ async function selectColleagueInspection(
   ]);
   await openNetworkMap(context);
   await page.locator('.town-map[data-is-idle="true"]').click();
-  await waitForText('Open School routes');
+  await waitForText(/^Open School routes/);
 }
 
 export const scenarios: Scenario[] = [
@@ -31,7 +32,7 @@ export const scenarios: Scenario[] = [
       const { capture, control, tap, waitForText } = context;
       await openNetworkMap(context);
       await waitForText(/^Newest on top/);
-      await capture('map', ['small', 'largeText']);
+      await capture('map', ['small', 'landscape', 'largeText']);
 
       await tap('Work Orders');
       await tap('Export');
@@ -52,6 +53,15 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await selectColleagueInspection(context);
       await context.capture('selection', ['small']);
+
+      await context.control(phone => {
+        phone.user.roadNetwork.loadLatest = () =>
+          Promise.reject(new Error('timeout'));
+      });
+      await context.tap('List');
+      await context.tap('Map');
+      await context.waitForText('The map could not be updated');
+      await context.capture('update-failed');
     },
   },
   {
@@ -63,7 +73,7 @@ export const scenarios: Scenario[] = [
         phone.user.results.loadInspection = () =>
           Promise.reject(new Error('timeout'));
       });
-      await tap('Open School routes');
+      await tap(/^Open School routes/);
       await waitForText('The inspection did not load');
       await capture('inspection-failed', ['small']);
 
@@ -98,7 +108,15 @@ export const scenarios: Scenario[] = [
       await waitForText('You are offline');
       await capture('offline');
 
+      const releaseRequests = await holdRequests(
+        context.page,
+        /Firestore\/Listen/,
+      );
       await control(phone => phone.setConnection('wifi'));
+      await waitForText('Loading');
+      await capture('loading');
+
+      releaseRequests();
       await waitForText('No roads inspected yet');
       await capture('empty');
     },

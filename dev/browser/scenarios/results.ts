@@ -8,22 +8,14 @@ import { storeSampleResults } from '../../seed/storeSampleResults';
 import { renderFrame } from '../../world/frames/renderFrame';
 import { createRoute } from '../../world/route';
 import { getTownLoop } from '../../world/town';
+import {
+  openFirstImage,
+  openSchoolRoutes,
+  openWorstSegment,
+} from '../resultActions';
 import type { Scenario, ScenarioContext, Variant } from '../scenario';
 
 const ALL_VARIANTS: Variant[] = ['small', 'landscape', 'largeText'];
-const OFFLINE_MESSAGES = [/Failed to load resource/];
-
-async function openSchoolRoutes({ tap }: ScenarioContext): Promise<void> {
-  await tap('Uploads');
-  await tap(/^School routes, /);
-}
-
-async function openWorstSegment({ page }: ScenarioContext): Promise<void> {
-  await page
-    .getByRole('button', { name: /defects?, / })
-    .first()
-    .click();
-}
 
 /** Stores an inspection of the driver on the first 200 m of the town's loop, and has the app list it. */
 async function storeInspection(
@@ -84,56 +76,9 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'preview-states',
-    seed: 'shared',
-    expectedConsoleMessages: OFFLINE_MESSAGES,
-    async run(context) {
-      const { capture, control, page, tap, waitForText } = context;
-      await page.route(/getPreviewUrl/, () => {});
-      await openSchoolRoutes(context);
-      await openWorstSegment(context);
-      await waitForText(/^Severity/);
-      await capture('preview-loading');
-
-      await page.unroute(/getPreviewUrl/);
-      await page.route(/previews/, route => route.fulfill({ status: 403 }));
-      await tap('Previous image');
-      await waitForText('Try again');
-      await capture('preview-failed', ['small']);
-
-      await tap('Close');
-      await control(phone => phone.setConnection('none'));
-      await page
-        .getByLabel('View images from the start')
-        .dispatchEvent('click');
-      await waitForText(/^The damage found here loads/);
-      await capture('preview-offline');
-    },
-  },
-  {
-    name: 'no-image',
-    seed: 'shared',
-    async run(context) {
-      const { capture, control, page, waitForText } = context;
-      await control(({ user: { results } }) => {
-        const { loadSegments } = results;
-        results.loadSegments = async inspectionId =>
-          (await loadSegments(inspectionId)).map((segment, index) =>
-            index === 0 ? { ...segment, grade: null, seqs: [] } : segment,
-          );
-      });
-      await openSchoolRoutes(context);
-      await page
-        .getByLabel('View images from the start')
-        .dispatchEvent('click');
-      await waitForText('No image of this segment');
-      await capture('no-image', ['small']);
-    },
-  },
-  {
     name: 'report',
     async run(context) {
-      const { admin, capture, organisation, page, tap, waitForText } = context;
+      const { admin, capture, organisation, tap, waitForText } = context;
       const cameraM = 44;
       const previewKey = buildPreviewKey(
         { orgId: organisation.id, id: organisation.id },
@@ -152,9 +97,7 @@ export const scenarios: Scenario[] = [
       await waitForText(/^No rated segment/);
       await capture('summary-good');
 
-      await page
-        .getByLabel('View images from the start')
-        .dispatchEvent('click');
+      await openFirstImage(context);
       await waitForText(/^Severity/);
       await tap('Create work order');
       await tap('Save');
@@ -170,7 +113,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'unsent',
-    expectedConsoleMessages: OFFLINE_MESSAGES,
+    expectedConsoleMessages: [/Failed to load resource/],
     beforeLaunch: phone => phone.setConnection('none'),
     async run({ capture, control, tap, waitForText }) {
       await tap('Start');
@@ -199,20 +142,6 @@ export const scenarios: Scenario[] = [
         .update({ status: 'failed' });
       await waitForText('The analysis stopped');
       await capture('analysis-failed');
-    },
-  },
-  {
-    name: 'grades-offline',
-    seed: 'shared',
-    expectedConsoleMessages: OFFLINE_MESSAGES,
-    async run(context) {
-      const { capture, control, tap, waitForText } = context;
-      await tap('Uploads');
-      await waitForText('School routes');
-      await control(phone => phone.setConnection('none'));
-      await openSchoolRoutes(context);
-      await waitForText(/^Detailed grades/);
-      await capture('grades-offline');
     },
   },
 ];

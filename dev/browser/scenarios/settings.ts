@@ -15,11 +15,16 @@ export const scenarios: Scenario[] = [
 
       await tap('Default category');
       await waitForText('Guardrail');
-      await capture('category-sheet');
+      await capture('category-sheet', ['largeText']);
       await tap('Guardrail');
 
       await scrollTo('Open source and data');
-      await capture('bottom', ['small']);
+      await capture('bottom', ['small', 'largeText']);
+      await tap('Sign out');
+      await waitForText('Sign out?');
+      await capture('sign-out');
+      await tap('Stay signed in');
+
       await tap('Open source and data');
       await waitForText('Data and models');
       await capture('credits');
@@ -49,31 +54,6 @@ export const scenarios: Scenario[] = [
       await tap('Storage used');
       await waitForText('Free space');
       await capture('free-space');
-    },
-  },
-  {
-    name: 'storage-problem',
-    beforeLaunch: phone =>
-      phone.platform.disk.setValue(
-        'device',
-        'settings',
-        '{"version":99,"value":{}}',
-      ),
-    async run({ capture, waitForText }) {
-      await waitForText('Some saved data could not be opened');
-      await capture('storage-problem');
-    },
-  },
-  {
-    name: 'write-failed',
-    async run({ capture, control, waitForText }) {
-      await waitForText('Start');
-      await control(phone => {
-        phone.platform.process.failAtWrite(1);
-        phone.services.settings.setState({ soundsOn: false });
-      });
-      await waitForText('This phone could not save');
-      await capture('write-failed', ['small']);
     },
   },
 ];

@@ -14,7 +14,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'email',
     member: null,
-    async run({ capture, control, fill, tap, waitForText }) {
+    expectedConsoleMessages: [/Failed to load resource.*requestCode/],
+    async run({ capture, control, fill, page, tap, waitForText }) {
       await waitForText('Send code');
       await capture('email', ['small', 'largeText']);
 
@@ -28,6 +29,16 @@ export const scenarios: Scenario[] = [
       await tap('Send code');
       await waitForText(/^You are offline/);
       await capture('email-offline');
+
+      await control(phone => phone.setConnection('wifi'));
+      await page.route(/requestCode/, route => route.abort());
+      await tap('Send code');
+      await waitForText(/^Kerbline could not be reached/);
+      await capture('email-unreachable');
+
+      await page.route(/requestCode/, () => {});
+      await tap('Send code');
+      await capture('email-sending');
     },
   },
   {

@@ -1,21 +1,20 @@
-import type { Scenario, ScenarioContext } from '../scenario';
-
-/** Covers the cold start of the upload functions. */
-const SERVER_TIMEOUT_MS = 120_000;
+import { holdRequests } from '../holdRequests';
+import {
+  SERVER_TIMEOUT_MS,
+  type Scenario,
+  type ScenarioContext,
+} from '../scenario';
+import { startAndDrive } from '../surveyActions';
 
 async function recordInspection(
-  { tap, fill, waitForText, control }: ScenarioContext,
+  context: ScenarioContext,
   name: string,
   distanceM: number,
 ): Promise<void> {
+  const { fill, tap, waitForText } = context;
   await tap('Assess');
   await fill('Inspection name (optional)', name);
-  await tap('Start');
-  await waitForText('Recording');
-  await control(async (phone, metres) => {
-    await phone.drive(metres);
-    await phone.park();
-  }, distanceM);
+  await startAndDrive(context, distanceM);
   await tap('Stop');
   await waitForText('Queued');
 }
@@ -24,6 +23,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'analyzed',
     seed: 'shared',
+    expectedConsoleMessages: [/Failed to load resource/],
     beforeLaunch: phone => phone.setConnection('cellular'),
     async run(context) {
       const { tap, waitForText, capture, control } = context;
@@ -31,7 +31,17 @@ export const scenarios: Scenario[] = [
       await waitForText('School routes');
       await capture('waiting-for-wifi', ['small', 'landscape', 'largeText']);
 
-      await control(phone => phone.setConnection('wifi', true));
+      await control(phone => {
+        phone.setConnection('none');
+        phone.services.settings.setState({ wifiOnly: false });
+      });
+      await waitForText('Waiting for a connection');
+      await capture('waiting-for-connection');
+
+      await control(phone => {
+        phone.services.settings.setState({ wifiOnly: true });
+        phone.setConnection('wifi', true);
+      });
       await waitForText('This Wi-Fi may cost money');
       await capture('metered-wifi', ['small', 'landscape']);
       await tap('Wait');
@@ -56,13 +66,17 @@ export const scenarios: Scenario[] = [
       });
       await waitForText(/^The analysis did not finish/);
       await capture('refused-and-analysis-failed');
+
+      await tap('North district');
+      await waitForText('The upload stopped');
+      await capture('failed-inspection');
     },
   },
   {
     name: 'transfer',
     beforeLaunch: phone => phone.setConnection('cellular'),
     async run(context) {
-      const { tap, waitForText, capture, control } = context;
+      const { capture, control, page, tap, waitForText } = context;
       await tap('Uploads');
       await waitForText('Go to Assess');
       await capture('empty', ['small']);
@@ -105,7 +119,12 @@ export const scenarios: Scenario[] = [
         platform.disk.removePath(imagePaths[imagePaths.length - 1]);
         platform.transfer.fault = null;
       });
+      const releaseRequests = await holdRequests(page, /completeUpload/);
       await tap('Retry');
+      await waitForText('Finishing', SERVER_TIMEOUT_MS);
+      await capture('finishing');
+
+      releaseRequests();
       await waitForText(/was left out\.$/, SERVER_TIMEOUT_MS);
       await capture('image-lost');
 

@@ -1,9 +1,11 @@
+import type { WorkOrder } from '@kerbline/contract';
 import assert from 'node:assert/strict';
 import { buildSyncedRecord } from '../../../src/services/workOrders/workOrderRecord';
 import { writeRecord } from '../../../src/store/storedRecord';
 import { FakeStorageProvider } from '../../fakes/FakeStorageProvider';
-import { generateCityOrders } from '../../workOrders/fixtures';
+import { CITY_CENTER, generateCityOrders } from '../../workOrders/fixtures';
 import { readServiceRequests } from '../../workOrders/readServiceRequests';
+import { TOWN_CENTER } from '../../world/town';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const GENERATED_ORDER_COUNT = 8368;
@@ -11,12 +13,23 @@ const MAX_MARKER_COUNT = 150;
 const MAX_MOUNTED_ROW_COUNT = 40;
 const ORDER_LABEL_PATTERN = /, (Low|Medium|High|Urgent|highest) priority/;
 
+/** The preview's map has only the generated town, which is this much smaller than the city. */
+const TOWN_SCALE = 0.12;
+
+function moveIntoTown(order: WorkOrder): WorkOrder {
+  return {
+    ...order,
+    lat: TOWN_CENTER.lat + (order.lat - CITY_CENTER.lat) * TOWN_SCALE,
+    lng: TOWN_CENTER.lng + (order.lng - CITY_CENTER.lng) * TOWN_SCALE,
+  };
+}
+
 /** Writes to the phone's storage directly: through the emulator, each order would run the history trigger. */
 async function storeCityOrders({ control }: ScenarioContext): Promise<number> {
   const csvPath = process.env.SERVICE_REQUESTS_CSV;
   const orders = csvPath
     ? readServiceRequests(csvPath)
-    : generateCityOrders(GENERATED_ORDER_COUNT);
+    : generateCityOrders(GENERATED_ORDER_COUNT).map(moveIntoTown);
   const storage = new FakeStorageProvider().openStorage('workOrders');
   orders.forEach(order =>
     writeRecord(storage, order.id, buildSyncedRecord(order)),

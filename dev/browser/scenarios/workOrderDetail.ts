@@ -1,18 +1,6 @@
-import {
-  buildAttachmentKey,
-  MAX_DESCRIPTION_LENGTH,
-  type WorkOrder,
-  type WorkOrderChanges,
-} from '@kerbline/contract';
-import {
-  editWorkOrderAsWebSystem,
-  writeWorkOrder,
-} from '../../seed/workOrders';
-import { buildWorkOrder } from '../../workOrders/fixtures';
-import { renderPhoto } from '../../world/frames/renderPhoto';
-import { getStreetPosition } from '../../world/town';
-import type { Scenario, ScenarioContext } from '../scenario';
-import { openWorkOrders, SHEET_RESIZE_WARNING } from './workOrders';
+import { MAX_DESCRIPTION_LENGTH } from '@kerbline/contract';
+import type { Scenario } from '../scenario';
+import { openOrder, SHEET_RESIZE_WARNING } from '../workOrderActions';
 
 const LONGEST_TITLE =
   'Fahrbahnübergangskonstruktion at the northern abutment has come loose once again';
@@ -20,47 +8,6 @@ const LONGEST_DESCRIPTION = ''.padEnd(
   MAX_DESCRIPTION_LENGTH,
   'The joint bangs under every lorry, and two of the anchor bolts have sheared off. ',
 );
-
-/** Stores one order and opens it. Resolves to a function that edits it as the web system. */
-async function openOrder(
-  context: ScenarioContext,
-  overrides: Partial<WorkOrder> = {},
-): Promise<(changes: WorkOrderChanges) => Promise<void>> {
-  const { firestore, objectStore } = context.admin;
-  const { id: orgId, members } = context.organisation;
-  const photoKey = buildAttachmentKey(
-    orgId,
-    members.worker.userId,
-    'photo.jpg',
-  );
-  const order = buildWorkOrder({
-    id: `${orgId}-order`,
-    orgId,
-    createdBy: members.worker.userId,
-    title: 'Pothole at bus stop',
-    description: 'Deep hole in the bus bay, about half a metre wide.',
-    photoKeys: [photoKey],
-    ...getStreetPosition('High Street', 0.165),
-    ...overrides,
-  });
-  const editRemotely = (changes: WorkOrderChanges): Promise<void> =>
-    editWorkOrderAsWebSystem(
-      firestore,
-      order.id,
-      members.admin.userId,
-      changes,
-    );
-  await objectStore.putObject(
-    photoKey,
-    await renderPhoto('pothole'),
-    'image/jpeg',
-  );
-  await writeWorkOrder(firestore, order);
-  await editRemotely({ assigneeId: members.driver.userId, priority: 'high' });
-  await openWorkOrders(context);
-  await context.tap(order.title);
-  return editRemotely;
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -76,16 +23,19 @@ export const scenarios: Scenario[] = [
       await fill('Completion note', 'Cut square, filled and sealed.');
       await tap('Choose from library');
       await waitForText('Remove photo 1');
-      await capture('mark-done', ['small']);
+      await capture('mark-done', ['small', 'largeText']);
       await tap('Mark Done');
       await scrollTo('Work completed');
       await capture('done');
       await scrollTo('History');
-      await capture('history', ['small']);
+      await capture('history', ['small', 'largeText']);
 
       await tap('Back');
       await waitForText('1 order not sent');
       await capture('unsent', ['small', 'largeText']);
+      await tap('Send now');
+      await waitForText(/^Attachments will follow/);
+      await capture('unsent-photo');
     },
   },
   {
@@ -156,6 +106,10 @@ export const scenarios: Scenario[] = [
       await tap('Start work');
       await waitForText('Your change was not accepted');
       await capture('refusal', ['small']);
+      await tap('Discard');
+      await waitForText('Discard your change?');
+      await capture('refusal-discard', ['largeText']);
+      await tap('Cancel');
       await tap('Back');
       await waitForText('1 order needs your decision');
       await capture('refusal-row');

@@ -9,6 +9,10 @@ export const scenarios: Scenario[] = [
       await waitForText('Adjust on a large map');
       await capture('new', ['small', 'largeText']);
 
+      await fill('Title', 'Pothole at bus stop '.repeat(5));
+      await waitForText('Shorten this to 80 characters.');
+      await capture('title-too-long');
+
       await fill('Title', 'Pothole at bus stop');
       await tap('High');
       await fill(

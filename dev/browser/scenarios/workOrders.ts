@@ -1,17 +1,8 @@
-import type { Scenario, ScenarioContext } from '../scenario';
+import { holdRequests } from '../holdRequests';
+import type { Scenario } from '../scenario';
+import { openWorkOrders, SHEET_RESIZE_WARNING } from '../workOrderActions';
 
 const FIRESTORE_STREAM_PATTERN = /Firestore\/Listen/;
-/** The bottom sheet library reads a shared value in render when a variant changes the insets of an open sheet. */
-export const SHEET_RESIZE_WARNING = /\[Reanimated\] Reading from `value`/;
-
-/** Opens the tab and waits for the first sync. */
-export async function openWorkOrders({
-  tap,
-  waitForText,
-}: ScenarioContext): Promise<void> {
-  await tap('Work Orders');
-  await waitForText('Synced just now');
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -47,7 +38,11 @@ export const scenarios: Scenario[] = [
 
       await tap('Map');
       await tap(/^Frost damage on the hill, /);
-      await capture('map', ['small', 'landscape']);
+      await capture('map', ['small', 'landscape', 'largeText']);
+      await context.control(({ services: { settings } }) =>
+        settings.setState({ mapStyle: 'satellite', units: 'imperial' }),
+      );
+      await capture('map-satellite-imperial');
 
       await tap('Search');
       await fill('Search work orders', 'blocked drain');
@@ -68,12 +63,9 @@ export const scenarios: Scenario[] = [
       await waitForText('You are offline');
       await capture('offline', ['small']);
 
-      let releaseRequests = (): void => {};
-      const release = new Promise<void>(resolve => {
-        releaseRequests = resolve;
-      });
-      await page.route(FIRESTORE_STREAM_PATTERN, route =>
-        release.then(() => route.continue()),
+      const releaseRequests = await holdRequests(
+        page,
+        FIRESTORE_STREAM_PATTERN,
       );
       await control(phone => phone.setConnection('wifi'));
       await waitForText('Loading');

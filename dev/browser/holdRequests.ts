@@ -1,0 +1,14 @@
+import type { Page } from 'playwright-core';
+
+/** Delays the requests that match `urlPattern` until the returned function is called. */
+export async function holdRequests(
+  page: Page,
+  urlPattern: RegExp,
+): Promise<() => void> {
+  let releaseRequests = (): void => {};
+  const release = new Promise<void>(resolve => {
+    releaseRequests = resolve;
+  });
+  await page.route(urlPattern, route => release.then(() => route.continue()));
+  return releaseRequests;
+}

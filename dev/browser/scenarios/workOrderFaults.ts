@@ -1,0 +1,69 @@
+import type { Scenario } from '../scenario';
+import { openOrder } from '../workOrderActions';
+
+const FIRESTORE_PATTERN = /firestore|\/documents:/i;
+const OUTAGE_MESSAGES = [/Failed to load resource/, /@firebase\/firestore/];
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'first-sync',
+    expectedConsoleMessages: OUTAGE_MESSAGES,
+    beforeLaunch: phone => phone.setConnection('none'),
+    async run({ capture, control, fill, page, tap, waitForText }) {
+      await tap('Work Orders');
+      await page.route(FIRESTORE_PATTERN, route => route.abort());
+      await control(phone => phone.setConnection('wifi'));
+      await waitForText('The orders did not load');
+      await capture('list-failed', ['small']);
+
+      await tap('New work order');
+      await fill('Title', 'Pothole at bus stop');
+      await waitForText('Adjust on a large map');
+      await tap('Save');
+      await waitForText('Sync failed');
+      await capture('sync-failed', ['small']);
+    },
+  },
+  {
+    name: 'detail',
+    expectedConsoleMessages: OUTAGE_MESSAGES,
+    async run(context) {
+      const { capture, control, page, scrollTo, tap, waitForText } = context;
+      await page.route(/getPreviewUrl/, route => route.abort());
+      await control(phone => {
+        phone.user.workOrders.fetchEvents = () =>
+          Promise.reject(new Error('timeout'));
+      });
+      await openOrder(context);
+      await waitForText('The photo did not load');
+      await capture('photo-failed');
+      await scrollTo('The history did not load.');
+      await capture('history-failed');
+
+      await control(phone => {
+        phone.setConnection('none');
+        phone.restartApp();
+      });
+      await tap('Work Orders');
+      await tap('Pothole at bus stop');
+      await tap('Start work');
+      await waitForText('Shown when you are online');
+      await capture('detail-offline');
+      await scrollTo(/^The full history is shown/);
+      await capture('history-offline');
+    },
+  },
+  {
+    name: 'camera',
+    async run({ capture, control, tap, waitForText }) {
+      await tap('Work Orders');
+      await tap('New work order');
+      await tap('Take photo');
+      await control(({ platform: { camera } }) =>
+        camera.session.setState({ error: new Error('camera in use') }),
+      );
+      await waitForText('The camera did not start');
+      await capture('camera-failed');
+    },
+  },
+];

@@ -1,8 +1,3 @@
-import {
-  COMPLETE_RESULT,
-  createAnalysisRun,
-  type AnalysisRun,
-} from './analysisRun';
 import type { Profile } from '@kerbline/contract';
 import { DocumentReference } from 'firebase-admin/firestore';
 import { createAdminClient } from '../../dev/backend/adminClient';
@@ -13,10 +8,17 @@ import {
   buildRawKey,
 } from '../../functions/src/media/objectKeys';
 import {
+  COMPLETE_RESULT,
+  createAnalysisRun,
+  type AnalysisRun,
+} from './analysisRun';
+import {
   buildRawImage,
   readInspection,
   storeRawImages,
 } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const PREVIEWS_WITHOUT_FIRST = COMPLETE_RESULT.previews.slice(1);
 const RESULT_WITHOUT_FIRST = {

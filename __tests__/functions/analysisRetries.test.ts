@@ -1,15 +1,17 @@
+import type { Profile } from '@kerbline/contract';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { createAdminClient } from '../../dev/backend/adminClient';
+import { createTestOrganisation } from '../../dev/backend/testOrganisation';
+import { PRODUCTION_LIMITS } from '../../functions/src/limits';
 import {
   COMPLETE_RESULT,
   createAnalysisRun,
   IMAGE_COUNT,
   type AnalysisRun,
 } from './analysisRun';
-import type { Profile } from '@kerbline/contract';
-import { DocumentReference } from 'firebase-admin/firestore';
-import { createAdminClient } from '../../dev/backend/adminClient';
-import { createTestOrganisation } from '../../dev/backend/testOrganisation';
-import { PRODUCTION_LIMITS } from '../../functions/src/limits';
 import { readInspection, storeInspection } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 const { firestore, objectStore } = admin;

@@ -1,4 +1,3 @@
-import { createFunctionHarness } from './functionHarness';
 import type { Profile } from '@kerbline/contract';
 import type { Request } from 'firebase-functions/tasks';
 import type { AdminClient } from '../../dev/backend/adminClient';
@@ -11,6 +10,7 @@ import {
 } from '../../functions/src/media/objectKeys';
 import { defineResource } from '../../functions/src/resource';
 import { listObjectNames } from '../objectStore/objectStoreRequests';
+import { createFunctionHarness } from './functionHarness';
 import {
   buildRawImage,
   readInspection,

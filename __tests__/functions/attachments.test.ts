@@ -1,4 +1,3 @@
-import { createFunctionHarness } from './functionHarness';
 import { buildAttachmentKey, type Profile } from '@kerbline/contract';
 import { randomUUID } from 'node:crypto';
 import { createAdminClient } from '../../dev/backend/adminClient';
@@ -7,6 +6,9 @@ import {
   describeUpload,
   putSignedUpload,
 } from '../objectStore/objectStoreRequests';
+import { createFunctionHarness } from './functionHarness';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 const { firestore, objectStore } = admin;

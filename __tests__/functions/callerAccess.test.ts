@@ -1,4 +1,3 @@
-import { createFunctionHarness } from './functionHarness';
 import {
   buildAttachmentKey,
   type CallableName,
@@ -11,7 +10,10 @@ import {
   type CallerName,
   type Callers,
 } from './callers';
+import { createFunctionHarness } from './functionHarness';
 import { buildCapture, storeInspection } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 let callers: Callers;

@@ -13,8 +13,6 @@ import type { FunctionDependencies } from '../../functions/src/dependencies';
 import { PRODUCTION_LIMITS } from '../../functions/src/limits';
 import { FakeAnalysisQueue } from './FakeAnalysisQueue';
 
-jest.mock('firebase-functions/logger');
-
 export type FunctionHarness = ReturnType<typeof createFunctionHarness>;
 
 /**

@@ -1,4 +1,3 @@
-import { createFunctionHarness } from './functionHarness';
 import {
   buildAttachmentKey,
   type Profile,
@@ -25,12 +24,15 @@ import {
 } from '../../functions/src/media/objectKeys';
 import { defineResource } from '../../functions/src/resource';
 import { listObjectNames } from '../objectStore/objectStoreRequests';
+import { createFunctionHarness } from './functionHarness';
 import {
   buildInspection,
   readInspection,
   storeInspection,
   storeRawImages,
 } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const SCHEDULED_EVENT = { scheduleTime: '2026-05-12T08:00:00Z' };
 

@@ -1,4 +1,3 @@
-import { createFunctionHarness, type FunctionHarness } from './functionHarness';
 import type { Inspection, MediaKey, Profile } from '@kerbline/contract';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
@@ -6,7 +5,10 @@ import {
   buildPreviewKey,
   buildRawKey,
 } from '../../functions/src/media/objectKeys';
+import { createFunctionHarness, type FunctionHarness } from './functionHarness';
 import { storeInspection, storeRawImages } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 const { firestore, objectStore } = admin;

@@ -1,4 +1,3 @@
-import { createFunctionHarness } from './functionHarness';
 import { randomUUID } from 'node:crypto';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import {
@@ -6,6 +5,9 @@ import {
   type TestOrganisation,
 } from '../../dev/backend/testOrganisation';
 import { storeWorkOrder } from '../support/storeWorkOrder';
+import { createFunctionHarness } from './functionHarness';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 const { callAs, functions } = createFunctionHarness(admin);

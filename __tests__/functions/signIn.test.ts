@@ -1,8 +1,10 @@
-import { createSignInHarness, type SignInHarness } from './signInHarness';
 import { SIGN_IN_CODE_LIFETIME_MS } from '@kerbline/contract';
 import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 import { createAdminClient } from '../../dev/backend/adminClient';
+import { createSignInHarness, type SignInHarness } from './signInHarness';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 let harness: SignInHarness;

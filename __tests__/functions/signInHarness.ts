@@ -1,7 +1,7 @@
-import { createFunctionHarness } from './functionHarness';
 import type { AdminClient } from '../../dev/backend/adminClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
 import { defineResource } from '../../functions/src/resource';
+import { createFunctionHarness } from './functionHarness';
 
 export type SignInHarness = Awaited<ReturnType<typeof createSignInHarness>>;
 

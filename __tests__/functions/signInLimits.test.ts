@@ -1,7 +1,9 @@
-import { createSignInHarness, type SignInHarness } from './signInHarness';
 import { randomUUID } from 'node:crypto';
 import { createAdminClient } from '../../dev/backend/adminClient';
 import { DAY_MS, HOUR_MS } from '../../functions/src/limits';
+import { createSignInHarness, type SignInHarness } from './signInHarness';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 let harness: SignInHarness;

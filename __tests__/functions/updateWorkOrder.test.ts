@@ -14,6 +14,8 @@ import {
   INVALID_CHANGE_NAMES,
 } from './invalidWorkOrderChanges';
 
+jest.mock('firebase-functions/logger');
+
 const admin = createAdminClient();
 const { callAs } = createFunctionHarness(admin);
 let callers: Callers;

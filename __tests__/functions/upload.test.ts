@@ -1,4 +1,3 @@
-import { createFunctionHarness, type FunctionHarness } from './functionHarness';
 import {
   MAX_IMAGE_BYTES,
   type Inspection,
@@ -8,6 +7,7 @@ import { createAdminClient } from '../../dev/backend/adminClient';
 import { createTestOrganisation } from '../../dev/backend/testOrganisation';
 import { buildRawKey } from '../../functions/src/media/objectKeys';
 import { putSignedUpload } from '../objectStore/objectStoreRequests';
+import { createFunctionHarness, type FunctionHarness } from './functionHarness';
 import {
   buildCapture,
   buildRawImage,
@@ -15,6 +15,8 @@ import {
   storeInspection,
   storeRawImages,
 } from './inspectionFixtures';
+
+jest.mock('firebase-functions/logger');
 
 const admin = createAdminClient();
 const { firestore, objectStore } = admin;

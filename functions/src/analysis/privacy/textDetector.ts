@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import type { ImageSize, PixelBox, ScoredBox } from '../image/boxes';
+import type { ImageSize, PixelBox } from '../image/boxes';
 import { loadOnnxSession, type ModelTensor } from '../image/onnxSession';
-import { CHANNEL_COUNT, type RgbImage } from '../image/rgbImage';
+import type { RgbImage } from '../image/rgbImage';
 import { toFrameBox, type ModelView } from './modelView';
 
 /** PaddleOCR applies the ImageNet statistics to its planes in BGR order. */
@@ -18,26 +18,24 @@ export type DetectText = (view: ModelView) => Promise<PixelBox[]>;
 
 function toNormalizedTensor({ pixels, width, height }: RgbImage): ModelTensor {
   const data = new Float32Array(pixels.length);
+  const planeCount = INPUT_PLANES.length;
   let index = 0;
   for (const { channel, mean, deviation } of INPUT_PLANES) {
-    for (
-      let offset = channel;
-      offset < pixels.length;
-      offset += CHANNEL_COUNT
-    ) {
-      data[index++] = (pixels[offset] - mean) / deviation;
+    const scale = 1 / deviation;
+    for (let offset = channel; offset < pixels.length; offset += planeCount) {
+      data[index++] = (pixels[offset] - mean) * scale;
     }
   }
-  return { data, dims: [1, CHANNEL_COUNT, height, width] };
+  return { data, dims: [1, planeCount, height, width] };
 }
 
-/** Flood-fills the component at `startIndex` with 0, and returns its bounds and peak. */
+/** Flood-fills the component at `startIndex` with 0, and returns its bounds. */
 function extractComponent(
   probabilities: Float32Array,
   { width, height }: ImageSize,
   startIndex: number,
-): ScoredBox {
-  let [left, top, right, bottom, peak] = [width, height, 0, 0, 0];
+): PixelBox {
+  let [left, top, right, bottom] = [width, height, 0, 0];
   const stack = [startIndex];
   for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
     if (probabilities[index] > MIN_PIXEL_PROBABILITY) {
@@ -47,7 +45,6 @@ function extractComponent(
       top = Math.min(top, y);
       right = Math.max(right, x + 1);
       bottom = Math.max(bottom, y + 1);
-      peak = Math.max(peak, probabilities[index]);
       probabilities[index] = 0;
       stack.push(
         x > 0 ? index - 1 : index,
@@ -57,10 +54,21 @@ function extractComponent(
       );
     }
   }
-  return {
-    box: { x: left, y: top, width: right - left, height: bottom - top },
-    confidence: peak,
-  };
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns the bounds of each component whose peak reaches MIN_PEAK_PROBABILITY. */
+function extractComponents(
+  probabilities: Float32Array,
+  size: ImageSize,
+): PixelBox[] {
+  const boxes: PixelBox[] = [];
+  for (let index = 0; index < probabilities.length; index++) {
+    if (probabilities[index] >= MIN_PEAK_PROBABILITY) {
+      boxes.push(extractComponent(probabilities, size, index));
+    }
+  }
+  return boxes;
 }
 
 /** Loads the PP-OCRv4 detector, whose output is each pixel's probability of being text. */
@@ -74,14 +82,8 @@ export async function loadTextDetector(
     const [{ data: probabilities }] = Object.values(
       await session.run(toNormalizedTensor(view.image)),
     );
-    const components: ScoredBox[] = [];
-    for (let index = 0; index < probabilities.length; index++) {
-      if (probabilities[index] > MIN_PIXEL_PROBABILITY) {
-        components.push(extractComponent(probabilities, view.image, index));
-      }
-    }
-    return components
-      .filter(({ confidence }) => confidence >= MIN_PEAK_PROBABILITY)
-      .map(({ box }) => toFrameBox(view, box));
+    return extractComponents(probabilities, view.image).map(box =>
+      toFrameBox(view, box),
+    );
   };
 }

@@ -16,15 +16,21 @@ const READY_FILE_NAME = 'ready';
  */
 const KEEP_ALIVE_COMMAND = `touch ${READY_FILE_NAME} && cat`;
 
+interface FunctionTrigger {
+  name: string;
+  region: string;
+  labels: Record<string, string>;
+}
+
 export interface Emulators {
   logPath: string;
   stop(): Promise<void>;
 }
 
-/** Each variable stops one request of the CLI or of a library to a host other than loopback. */
 function buildCliEnvironment(projectDirectory: string): NodeJS.ProcessEnv {
   return {
     ...process.env,
+    // Each of these stops one request of the CLI or of a library to a host other than loopback.
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
     ORT_DISABLE_TELEMETRY: '1',
@@ -36,6 +42,8 @@ function buildCliEnvironment(projectDirectory: string): NodeJS.ProcessEnv {
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
     // The CLI's sockets and locator file are deleted with the project.
     TMPDIR: projectDirectory,
+    // Java's optimizing compiler costs the Firestore emulator more CPU time than it saves.
+    JDK_JAVA_OPTIONS: '-XX:TieredStopAtLevel=1',
   };
 }
 
@@ -55,13 +63,13 @@ async function fetchFirestorePid(addresses: BackendAddresses): Promise<number> {
   return (await response.json()).firestore.pid;
 }
 
-async function fetchFunctionCount(
+export async function fetchFunctionTriggers(
   addresses: BackendAddresses,
-): Promise<number> {
+): Promise<FunctionTrigger[]> {
   const response = await fetch(
     `${getServiceUrl(addresses, 'functions')}/backends`,
   );
-  return (await response.json()).backends[0].functionTriggers.length;
+  return (await response.json()).backends[0].functionTriggers;
 }
 
 export async function startEmulators(
@@ -113,7 +121,7 @@ export async function startEmulators(
     await cliExit;
   }
 
-  if ((await fetchFunctionCount(addresses)) === 0) {
+  if ((await fetchFunctionTriggers(addresses)).length === 0) {
     await stop();
     throw buildStartupError('The functions did not load');
   }

@@ -4,6 +4,7 @@ import { copyFile } from 'node:fs/promises';
 import { buildBackendEnvironment } from '../backend/backendEnvironment';
 import { startBackend } from '../backend/startBackend';
 import { reportScriptError } from '../backend/startupError';
+import { warmUpCallables } from '../backend/warmUpCallables';
 
 const ALL_TESTS_PATTERN = '__tests__/(acceptance|functions|integration|rules)/';
 const FAILURE_LOG_PATH = 'emulators-debug.log';
@@ -19,6 +20,8 @@ async function runEmulatorTests(jestArguments: string[]): Promise<void> {
         '--selectProjects',
         'emulator',
         'native',
+        // A write to a collection can corrupt a concurrent reply of the Firestore emulator to a
+        // client that listens to it ("Received message larger than max"), so files must not overlap.
         '--runInBand',
         ...(jestArguments.length > 0 ? jestArguments : [ALL_TESTS_PATTERN]),
       ],
@@ -30,7 +33,11 @@ async function runEmulatorTests(jestArguments: string[]): Promise<void> {
     for (const signal of ['SIGINT', 'SIGTERM'] as const) {
       process.on(signal, () => jestProcess.kill(signal));
     }
-    const [exitCode] = await once(jestProcess, 'exit');
+    const warmUp = new AbortController();
+    const [[exitCode]] = await Promise.all([
+      once(jestProcess, 'exit').finally(() => warmUp.abort()),
+      warmUpCallables(backend.addresses, warmUp.signal),
+    ]);
     if (exitCode !== 0) {
       process.exitCode = 1;
       await copyFile(backend.logPath, FAILURE_LOG_PATH);

@@ -77,8 +77,8 @@ test.each(Object.entries(PRIORITY_COLORS))(
 
 test.each(Object.entries(GRADE_COLORS))(
   'WCAG AA on the badge of grade %s',
-  (_band, { fill, text }) => {
-    expect(computeContrast(text, fill)).toBeGreaterThanOrEqual(
+  (_band, { labelFill, text }) => {
+    expect(computeContrast(text, labelFill)).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
     );
   },

@@ -69,13 +69,21 @@ export const PRIORITY_COLORS = {
   urgent: '#CF2638',
 };
 
-export const GRADE_COLORS: Record<GradeBand, { fill: string; text: string }> = {
-  1: { fill: '#2B7BE4', text: '#000000' },
-  2: { fill: '#1E9E55', text: '#000000' },
-  3: { fill: '#A9C93A', text: '#000000' },
-  4: { fill: '#F5A623', text: '#000000' },
-  5: { fill: '#DC3545', text: '#FFFFFF' },
-  notRated: { fill: '#8A938D', text: '#000000' },
+interface GradeColors {
+  /** Lines and bars. */
+  fill: string;
+  /** Behind `text`: darker than `fill` where white text needs that. */
+  labelFill: string;
+  text: string;
+}
+
+export const GRADE_COLORS: Record<GradeBand, GradeColors> = {
+  1: { fill: '#2B7BE4', labelFill: '#2372DA', text: '#FFFFFF' },
+  2: { fill: '#1E9E55', labelFill: '#178747', text: '#FFFFFF' },
+  3: { fill: '#A9C93A', labelFill: '#A9C93A', text: '#000000' },
+  4: { fill: '#F5A623', labelFill: '#F5A623', text: '#000000' },
+  5: { fill: '#DC3545', labelFill: '#DC3545', text: '#FFFFFF' },
+  notRated: { fill: '#8A938D', labelFill: '#6D7670', text: '#FFFFFF' },
 };
 
 /** Detection boxes on road images, the same in both themes. */

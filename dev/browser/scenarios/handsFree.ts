@@ -125,10 +125,26 @@ export const scenarios: Scenario[] = [
       await capture('driving-listening', ['small', 'landscape']);
       await tap('Stop voice note');
 
+      await control(phone => {
+        phone.clock.isPaused = true;
+        phone.platform.permissions.setStatus('microphone', 'blocked');
+        return phone.park();
+      });
+      await tap('Mark damage');
+      await waitForText(/^No voice note/);
+      await capture('driving-marked', ['small', 'landscape']);
+
+      await control(phone => (phone.platform.process.isFailingWrites = true));
+      await control(phone => phone.park(1000));
+      await tap('Mark damage');
+      await waitForText(/^Not saved/);
+      await capture('driving-mark-failed');
+
       await control(async phone => {
+        phone.platform.process.isFailingWrites = false;
+        phone.services.storageProblems.getState().dismissProblems();
         phone.services.settings.setState({ transcriptionOn: false });
         phone.vehicle.accuracyM = null;
-        phone.clock.isPaused = true;
         await phone.drive(80);
         phone.user.damageMarks.markDamage();
       });
@@ -138,7 +154,7 @@ export const scenarios: Scenario[] = [
         phone.clock.isPaused = false;
       });
       await tap('Stop');
-      await waitForText('2 spots marked');
+      await waitForText('3 spots marked');
       await capture('review-offer', ['small']);
       await tap('Review');
       await waitForText('Finish review');

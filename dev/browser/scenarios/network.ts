@@ -50,18 +50,24 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'selection',
+    expectedConsoleMessages: [/Failed to load resource/],
     async run(context) {
+      const { capture, control, tap, waitForText } = context;
       await selectColleagueInspection(context);
-      await context.capture('selection', ['small']);
+      await capture('selection', ['small']);
 
-      await context.control(phone => {
+      await control(phone => {
         phone.user.roadNetwork.loadLatest = () =>
           Promise.reject(new Error('timeout'));
       });
-      await context.tap('List');
-      await context.tap('Map');
-      await context.waitForText('The map could not be updated');
-      await context.capture('update-failed');
+      await tap('List');
+      await tap('Map');
+      await waitForText('The map could not be updated');
+      await capture('update-failed');
+
+      await control(phone => phone.setConnection('none'));
+      await waitForText(/^Offline\. Showing/);
+      await capture('offline-cached');
     },
   },
   {

@@ -51,6 +51,11 @@ export const scenarios: Scenario[] = [
       await tap('Export');
       await waitForText('GeoJSON');
       await capture('export');
+      await tap('Close');
+
+      await openFirstImage(context);
+      await waitForText('Enlarge image');
+      await capture('first-image');
     },
   },
   {

@@ -13,6 +13,11 @@ export const scenarios: Scenario[] = [
       await capture('mobile-data-warning', ['small']);
       await tap('Cancel');
 
+      await tap('Map style');
+      await waitForText('Satellite');
+      await capture('map-style-sheet');
+      await tap('Close');
+
       await tap('Default category');
       await waitForText('Guardrail');
       await capture('category-sheet', ['largeText']);

@@ -1,4 +1,4 @@
-import { MAX_DESCRIPTION_LENGTH } from '@kerbline/contract';
+import { buildAttachmentKey, MAX_DESCRIPTION_LENGTH } from '@kerbline/contract';
 import type { Scenario } from '../scenario';
 import { openOrder, SHEET_RESIZE_WARNING } from '../workOrderActions';
 
@@ -66,6 +66,25 @@ export const scenarios: Scenario[] = [
       await waitForText('Mark Done');
       await tap('Back');
       await capture('long-text-row', ['small', 'largeText']);
+    },
+  },
+  {
+    name: 'attachments',
+    expectedConsoleMessages: [/status of 404.*getPreviewUrl/],
+    async run(context) {
+      const { orgId, userId } = context.organisation.members.worker;
+      await openOrder(context, {
+        description: 'deep pothole in the bus lane',
+        photoKeys: [buildAttachmentKey(orgId, userId, 'unsent.jpg')],
+        voiceNote: {
+          key: buildAttachmentKey(orgId, userId, 'note.wav'),
+          language: 'en-GB',
+          durationMs: 6000,
+          transcription: 'automatic',
+        },
+      });
+      await context.waitForText('Not uploaded yet');
+      await context.capture('transcript-and-unsent-photo');
     },
   },
   {

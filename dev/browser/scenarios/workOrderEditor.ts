@@ -7,7 +7,7 @@ export const scenarios: Scenario[] = [
       await tap('Work Orders');
       await tap('New work order');
       await waitForText('Adjust on a large map');
-      await capture('new', ['small', 'largeText']);
+      await capture('new', ['small', 'landscape', 'largeText']);
 
       await fill('Title', 'Pothole at bus stop '.repeat(5));
       await waitForText('Shorten this to 80 characters.');
@@ -24,7 +24,7 @@ export const scenarios: Scenario[] = [
       await capture('camera', ['landscape']);
       await tap('Capture');
       await waitForText('1 of 5');
-      await scrollTo('Title');
+      await scrollTo('1 of 5');
       await capture('filled');
 
       await tap('Adjust on a large map');
@@ -79,6 +79,8 @@ export const scenarios: Scenario[] = [
       await tap('Back');
 
       await tap('Set on map');
+      await waitForText('Tap the map to place the pin');
+      await capture('manual-placement');
       await tap('Move the pin to my location');
       await waitForText('Location is not available');
       await capture('location-denied');

@@ -71,3 +71,8 @@ div.town-map {
   height: 100%;
   object-fit: cover;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

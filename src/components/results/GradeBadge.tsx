@@ -7,8 +7,8 @@ import { useResultLabels } from './useResultLabels';
 
 export function GradeBadge({ grade }: { grade: number | null }): ReactElement {
   const { formatGrade } = useResultLabels();
-  const { fill, text } = GRADE_COLORS[getGradeBand(grade)];
-  return <Badge label={formatGrade(grade)} fill={fill} textColor={text} />;
+  const { labelFill, text } = GRADE_COLORS[getGradeBand(grade)];
+  return <Badge label={formatGrade(grade)} fill={labelFill} textColor={text} />;
 }
 
 interface GradeDotProps {
@@ -24,11 +24,14 @@ export function GradeDot({
   label = band === 'notRated' ? '–' : band,
   size = 22,
 }: GradeDotProps): ReactElement {
-  const { fill, text } = GRADE_COLORS[band];
+  const { labelFill, text } = GRADE_COLORS[band];
   return (
     <View
       aria-hidden
-      style={[styles.dot, { width: size, height: size, backgroundColor: fill }]}
+      style={[
+        styles.dot,
+        { width: size, height: size, backgroundColor: labelFill },
+      ]}
     >
       <Typography
         variant="captionStrong"

@@ -1,3 +1,4 @@
+import type { Inspection } from '@kerbline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { showToast } from '../common';
 
 export interface InspectionActions {
   open(inspection: LocalInspection): void;
-  retry(inspection: LocalInspection): void;
+  retry(inspection: Inspection): void;
   isRetrying: boolean;
   deleteLocalCopy(inspection: LocalInspection): void;
 }
@@ -19,7 +20,7 @@ export function useInspectionActions(): InspectionActions {
   const { inspections, uploadQueue } = useUserServices();
   const navigation = useNavigation();
   const retry = useMutation({
-    mutationFn: ({ id }: LocalInspection) => uploadQueue.retry(id),
+    mutationFn: ({ id }: Inspection) => uploadQueue.retry(id),
     onError: () => showToast('error', t('retryFailed')),
   });
   const deletion = useMutation({

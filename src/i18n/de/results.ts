@@ -86,13 +86,12 @@ export const results: typeof english = {
     },
     uploadFailed: {
       title: 'Upload abgebrochen',
-      message:
-        'Die Bilder sind auf diesem Telefon sicher. Unter Uploads können Sie es erneut versuchen.',
+      message: 'Die Bilder sind auf diesem Telefon sicher.',
     },
     analysisFailed: {
       title: 'Analyse abgebrochen',
       message:
-        'Die Bilder sind angekommen. Wer gefahren ist, kann es unter Uploads erneut versuchen.',
+        'Die Bilder sind angekommen. Wer gefahren ist, kann die Analyse neu starten.',
     },
   },
   viewer: {

@@ -5,7 +5,7 @@ export const settings: typeof english = {
   uploads: {
     title: 'Uploads und Speicher',
     wifiOnly: 'Nur im WLAN hochladen',
-    wifiOnlyHint: 'Außer Sprachnotizen zum Transkribieren, je bis 1 MB',
+    wifiOnlyHint: 'Außer kurzen Sprachnotizen',
     mobileDataAllowed: 'Nutzt auch mobile Daten',
     mobileDataTitle: 'Über mobile Daten hochladen?',
     mobileDataMessage:

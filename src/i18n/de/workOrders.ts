@@ -119,8 +119,7 @@ export const workOrders: typeof english = {
       offline:
         'Sie sind offline. Ihre Änderungen sind sicher und werden im WLAN gesendet.',
       waitingForWifi: 'Wird im WLAN gesendet.',
-      attachments:
-        'Anhänge folgen im WLAN. Nur Sprachnotizen zum Transkribieren nutzen mobile Daten.',
+      attachments: 'Anhänge folgen im WLAN.',
       failed: 'Der Server hat nicht geantwortet. Ihre Änderungen sind sicher.',
     },
     decisions_one: '{{count}} Auftrag braucht Ihre Entscheidung',
@@ -174,8 +173,8 @@ export const workOrders: typeof english = {
   },
   photos: {
     count: '{{photoCount}} von {{maxCount}}',
-    take: 'Foto aufnehmen',
-    pick: 'Aus der Galerie wählen',
+    take: 'Kamera',
+    pick: 'Galerie',
     open: 'Foto {{number}} öffnen',
     remove: 'Foto {{number}} entfernen',
     viewerTitle: 'Foto {{number}} von {{photoCount}}',

@@ -81,11 +81,11 @@ export const results = {
     },
     uploadFailed: {
       title: 'The upload stopped',
-      message: 'The images are safe on this phone. Tap Retry under Uploads.',
+      message: 'The images are safe on this phone.',
     },
     analysisFailed: {
       title: 'The analysis stopped',
-      message: 'The images arrived. The driver can tap Retry under Uploads.',
+      message: 'The images arrived. The driver can start it again.',
     },
   },
   viewer: {

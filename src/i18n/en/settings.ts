@@ -3,7 +3,7 @@ export const settings = {
   uploads: {
     title: 'Uploads and storage',
     wifiOnly: 'Wi-Fi only upload',
-    wifiOnlyHint: 'Except voice notes to be transcribed, up to 1 MB each',
+    wifiOnlyHint: 'Except short voice notes',
     mobileDataAllowed: 'Mobile data is used too',
     mobileDataTitle: 'Upload on mobile data?',
     mobileDataMessage:

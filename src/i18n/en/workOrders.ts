@@ -111,8 +111,7 @@ export const workOrders = {
       offline:
         'You are offline. Your changes are safe and will be sent on Wi-Fi.',
       waitingForWifi: 'Will be sent on Wi-Fi.',
-      attachments:
-        'Attachments will follow on Wi-Fi. Only a voice note to be transcribed uses mobile data.',
+      attachments: 'Attachments will follow on Wi-Fi.',
       failed: 'The server did not answer. Your changes are safe.',
     },
     decisions_one: '{{count}} order needs your decision',

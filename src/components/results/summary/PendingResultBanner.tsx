@@ -2,7 +2,9 @@ import type { Inspection } from '@kerbline/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUploadConfirmed } from '../../../services/inspections/localInspection';
+import { useUserServices } from '../../../hooks/useServices';
 import { Banner } from '../../common';
+import { useInspectionActions } from '../../uploads/useInspectionActions';
 
 const APPEARANCE_BY_STAGE = {
   sending: { tone: 'neutral', icon: 'cloud-arrow-up' },
@@ -24,13 +26,26 @@ export function PendingResultBanner({
 }: {
   inspection: Inspection;
 }): ReactElement {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'uploads']);
+  const { profile } = useUserServices().context;
+  const { retry, isRetrying } = useInspectionActions();
+  const canRetry =
+    inspection.status === 'failed' && inspection.userId === profile.userId;
   const stage = getStage(inspection);
   return (
     <Banner
       {...APPEARANCE_BY_STAGE[stage]}
       title={t(`pending.${stage}.title`)}
       message={t(`pending.${stage}.message`)}
+      action={
+        canRetry
+          ? {
+              label: t('uploads:menu.retry'),
+              isLoading: isRetrying,
+              onPress: () => retry(inspection),
+            }
+          : undefined
+      }
     />
   );
 }

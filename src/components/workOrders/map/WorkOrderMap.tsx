@@ -168,7 +168,7 @@ export function WorkOrderMap({
       </View>
       <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <CreateButton style={styles.createButton} />
-        <View style={isLandscape && styles.fill}>
+        <View style={isLandscape && styles.landscapeCard}>
           {selectedEntry && (
             <WorkOrderRow
               entry={selectedEntry}
@@ -219,7 +219,13 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
-  landscapeFooter: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  landscapeFooter: {
+    maxWidth: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  landscapeCard: { width: 320 },
   notices: { maxHeight: 160, borderRadius: radii.inset },
   noticeList: { gap: 6 },
   createButton: { alignSelf: 'flex-end' },

@@ -7,6 +7,7 @@ import { useUserServices } from '../../../hooks/useServices';
 import { createStyleHook, radii, sizes, spacing } from '../../../theme';
 import type { PhotoFormRoute } from '../../../types/workOrderRoutes';
 import { Field, Icon, showToast, Touchable } from '../../common';
+import { ButtonRow } from '../ButtonRow';
 import { PhotoButton } from './PhotoButton';
 
 /** The remove button's target takes one quarter of a tile. */
@@ -49,55 +50,56 @@ export function PhotoField({
     onError: () => showToast('error', t('photos.addFailed')),
   });
 
-  const sources = [
-    {
-      icon: 'camera',
-      label: t('photos.take'),
-      onPress: () =>
-        navigation.navigate('WorkOrderCamera', { returnTo: routeName }),
-    },
-    {
-      icon: 'images',
-      label: t('photos.pick'),
-      onPress: () => libraryImport.mutate(),
-    },
-  ] as const;
+  const sourceButton = {
+    variant: 'secondary',
+    size: 'small',
+    isDisabled: libraryImport.isPending,
+  } as const;
 
   return (
     <Field label={label} note={note}>
-      <View style={styles.tiles}>
-        {photoKeys.map((key, index) => (
-          <View key={key}>
-            <PhotoButton
-              isThumbnail
-              mediaKeys={photoKeys}
-              index={index}
-              style={styles.tile}
-            />
-            <Touchable
-              aria-label={t('photos.remove', { number: index + 1 })}
-              onPress={() => onRemove(key)}
-              style={styles.remove}
-            >
-              <View style={styles.removeIcon}>
-                <Icon name="xmark" size={13} color="onFill" />
-              </View>
-            </Touchable>
-          </View>
-        ))}
-        {freeCount > 0 &&
-          sources.map(source => (
-            <Touchable
-              key={source.icon}
-              aria-label={source.label}
-              disabled={libraryImport.isPending}
-              onPress={source.onPress}
-              style={[styles.tile, styles.source]}
-            >
-              <Icon name={source.icon} size={20} color="onSurfaceVariant" />
-            </Touchable>
+      {photoKeys.length > 0 && (
+        <View style={styles.tiles}>
+          {photoKeys.map((key, index) => (
+            <View key={key}>
+              <PhotoButton
+                isThumbnail
+                mediaKeys={photoKeys}
+                index={index}
+                style={styles.tile}
+              />
+              <Touchable
+                aria-label={t('photos.remove', { number: index + 1 })}
+                onPress={() => onRemove(key)}
+                style={styles.remove}
+              >
+                <View style={styles.removeIcon}>
+                  <Icon name="xmark" size={13} color="onFill" />
+                </View>
+              </Touchable>
+            </View>
           ))}
-      </View>
+        </View>
+      )}
+      {freeCount > 0 && (
+        <ButtonRow
+          buttons={[
+            {
+              ...sourceButton,
+              icon: 'camera',
+              label: t('photos.take'),
+              onPress: () =>
+                navigation.navigate('WorkOrderCamera', { returnTo: routeName }),
+            },
+            {
+              ...sourceButton,
+              icon: 'images',
+              label: t('photos.pick'),
+              onPress: () => libraryImport.mutate(),
+            },
+          ]}
+        />
+      )}
     </Field>
   );
 }
@@ -106,13 +108,6 @@ const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.inset },
-    source: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 1,
-      borderStyle: 'dashed',
-      borderColor: colors.outlineStrong,
-    },
     remove: {
       position: 'absolute',
       top: 0,

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import {
   Button,
@@ -11,6 +12,7 @@ import {
   showToast,
   StateMessage,
 } from '../../../components/common';
+import { useLayout } from '../../../hooks/useLayout';
 import { usePermission } from '../../../hooks/usePermission';
 import { usePlatformViews, useUserServices } from '../../../hooks/useServices';
 import type { Camera } from '../../../platform/camera/camera';
@@ -26,6 +28,8 @@ export function WorkOrderCameraScreen({
   const { workOrders, context } = useUserServices();
   const { lifecycle, permissions, photos } = context.platform;
   const isForeground = useStore(lifecycle, state => state.isForeground);
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
   const isFocused = useIsFocused();
   const { status, request } = usePermission('camera');
   const [isRequestAnswered, setIsRequestAnswered] = useState(false);
@@ -95,38 +99,43 @@ export function WorkOrderCameraScreen({
     );
   }
   return (
-    <Screen
-      isScrollable={false}
-      header={header}
-      footer={
+    <Screen isScrollable={false} header={header}>
+      <View
+        style={[
+          styles.layout,
+          isLandscape && styles.landscapeLayout,
+          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+        ]}
+      >
+        <View style={styles.viewfinder}>
+          {status === 'granted' && (
+            <CameraView
+              isActive={isFocused && isForeground}
+              onCameraChange={setCamera}
+              onError={() => setHasFailed(true)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
         <Button
           icon="camera"
           label={t('camera.capture')}
           isDisabled={!camera}
           isLoading={capture.isPending}
           onPress={takePhoto}
+          style={isLandscape && styles.landscapeButton}
         />
-      }
-    >
-      <View style={styles.viewfinder}>
-        {status === 'granted' && (
-          <CameraView
-            isActive={isFocused && isForeground}
-            onCameraChange={setCamera}
-            onError={() => setHasFailed(true)}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  layout: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  landscapeLayout: { flexDirection: 'row' },
+  landscapeButton: { alignSelf: 'center', paddingHorizontal: spacing.xl },
   viewfinder: {
     flex: 1,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: darkColors.surface,

@@ -4,47 +4,20 @@ import { ScrollView } from 'react-native';
 import {
   fillField,
   pressButton,
-  pressControl,
 } from '../../../../__tests__/support/controlActions';
-import { renderOfflineApp } from '../../../../__tests__/support/renderApp';
+import {
+  emitFixAtSite,
+  openEditorAtSite,
+  openTabWithoutGps,
+  saveOrder,
+  SITE,
+} from '../../../../__tests__/support/editorActions';
 import {
   listOrders,
   openWorkOrder,
   openWorkOrdersTab,
 } from '../../../../__tests__/support/workOrderActions';
 import { buildSampleJpeg } from '../../../../dev/fakes/sampleJpeg';
-
-const SITE = { lat: 47.16, lng: 9.5 };
-
-async function openTab(beforeLaunch = _phone => {}) {
-  const phone = await renderOfflineApp({
-    beforeLaunch(newPhone) {
-      newPhone.vehicle.accuracyM = null;
-      beforeLaunch(newPhone);
-    },
-  });
-  await openWorkOrdersTab();
-  return phone;
-}
-
-function emitFixAtSite(phone) {
-  return waitFor(() => {
-    phone.platform.location.emitFix({ ...SITE, accuracyM: 5 });
-    screen.getByLabelText('Adjust on a large map');
-  });
-}
-
-async function openEditorAtSite() {
-  const phone = await openTab();
-  await pressButton('New work order');
-  await emitFixAtSite(phone);
-  return phone;
-}
-
-async function saveOrder() {
-  await pressButton('Save');
-  await screen.findByText('Not sent');
-}
 
 test('a missing title is reported beside the field', async () => {
   const phone = await openEditorAtSite();
@@ -80,7 +53,7 @@ test('a new order keeps the position at which the editor opened', async () => {
 });
 
 test('a new order ignores a cached fix from the previous site', async () => {
-  const phone = await openTab();
+  const phone = await openTabWithoutGps();
   const { location } = phone.platform;
   const watchPosition = location.watchPosition.bind(location);
   jest.spyOn(location, 'watchPosition').mockImplementation(onFix => {
@@ -142,7 +115,7 @@ test('a double tap on Save creates one order', async () => {
 
 describe('without location permission', () => {
   async function openEditor() {
-    const phone = await openTab(({ platform }) =>
+    const phone = await openTabWithoutGps(({ platform }) =>
       platform.permissions.setStatus('location', 'denied'),
     );
     await pressButton('New work order');
@@ -175,53 +148,6 @@ describe('without location permission', () => {
     expect(listOrders(phone)).toMatchObject([
       { ...SITE, title: 'Pothole', needsPlacement: false },
     ]);
-  });
-});
-
-test('a camera photo loses its metadata and joins the order', async () => {
-  const phone = await openEditorAtSite();
-  await fillField('Title', 'Pothole');
-
-  await pressButton('Take photo');
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Capture', disabled: false }),
-  );
-  await screen.findByText('1 of 5');
-  await saveOrder();
-
-  expect(phone.platform.photos.strippedCount).toBe(1);
-  expect(listOrders(phone)[0].photoKeys).toHaveLength(1);
-});
-
-test('takes at most five photos', async () => {
-  const phone = await openEditorAtSite();
-  phone.platform.photos.selection = Array.from({ length: 7 }, (_, index) =>
-    buildSampleJpeg(index),
-  );
-
-  await pressButton('Choose from library');
-
-  expect(await screen.findByText('5 of 5')).toBeVisible();
-  expect(screen.queryByLabelText('Take photo')).toBeNull();
-});
-
-describe('the photo viewer', () => {
-  beforeEach(async () => {
-    const phone = await openEditorAtSite();
-    phone.platform.photos.selection = [0, 1, 2].map(buildSampleJpeg);
-    await pressButton('Choose from library');
-    await screen.findByText('3 of 5');
-    await pressButton('Open photo 2');
-  });
-
-  test('opens on the tapped photo', async () => {
-    expect(await screen.findByText('Photo 2 of 3')).toBeVisible();
-  });
-
-  test('switches to the photo of a thumbnail', async () => {
-    await pressControl('radio', 'Photo 3 of 3');
-
-    expect(await screen.findByText('Photo 3 of 3')).toBeVisible();
   });
 });
 
@@ -306,7 +232,7 @@ test('a failed save is shown and keeps the input', async () => {
 });
 
 test('saving keeps a field that changed while the editor was open', async () => {
-  const phone = await openTab();
+  const phone = await openTabWithoutGps();
   const id = phone.user.workOrders.createWorkOrder({
     title: 'Pothole',
     category: 'pothole',

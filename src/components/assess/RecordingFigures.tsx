@@ -58,11 +58,12 @@ export function RecordingFigures({
   const { t } = useTranslation('assess');
   const formatters = useFormatters();
   const { isShort } = useLayout();
-  const { dictation, readiness } = useUserServices();
+  const { damageMarks, dictation, readiness } = useUserServices();
   const freeBytes = useStore(readiness.store, state => state.freeBytes);
   const isDictating = useStore(dictation.store, state => state.note !== null);
-  // A short screen has room for either the tiles or the voice note's card.
-  const areTilesVisible = !(isShort && isDictating);
+  const hasMarkResult = useStore(damageMarks.lastResult) !== null;
+  // A short screen has room for either the tiles or the card above "Mark damage".
+  const areTilesVisible = !(isShort && (isDictating || hasMarkResult));
   const unknown = { value: t('figures.unknown') };
   return (
     <View style={styles.figures}>

@@ -28,6 +28,7 @@ export function MarkDamageControls({
     state => state.problem !== null,
   );
   const transcriptionOn = useSetting('transcriptionOn');
+  // The banner announces the other results by itself.
   useAnnouncement(result === 'saved' ? t('saved') : null);
   return (
     <>
@@ -37,7 +38,9 @@ export function MarkDamageControls({
           {...RESULT_APPEARANCES[result]}
           title={t(result)}
           message={
-            transcriptionOn && hasVoiceProblem ? t('noVoiceNote') : undefined
+            result !== 'failed' && transcriptionOn && hasVoiceProblem
+              ? t('noVoiceNote')
+              : undefined
           }
         />
       )}

@@ -4,7 +4,7 @@ import type { Roads } from '../../../services/roads/roads';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 
 const STREET_ZOOM = 17;
-
+const TOWN_ZOOM = 14;
 const WORLD_TARGET: MapTarget = { center: { lat: 40, lng: 0 }, zoom: 2 };
 
 export function buildStreetTarget({ lat, lng }: LatLng): MapTarget {
@@ -24,5 +24,12 @@ export function buildOrdersTarget(
 /** For a user with neither a position nor an order. */
 export function buildAreaTarget(roads: Roads): MapTarget {
   const bounds = roads.getBounds();
-  return bounds ? { bounds } : WORLD_TARGET;
+  if (!bounds) {
+    return WORLD_TARGET;
+  }
+  const { south, west, north, east } = bounds;
+  return {
+    center: { lat: (south + north) / 2, lng: (west + east) / 2 },
+    zoom: TOWN_ZOOM,
+  };
 }

@@ -6,6 +6,7 @@ import {
   RoundButton,
   Screen,
   Typography,
+  type ButtonProps,
 } from '../../../components/common';
 import { VoiceNoteCard } from '../../../components/handsFree/VoiceNoteCard';
 import { ButtonRow } from '../../../components/workOrders/ButtonRow';
@@ -65,6 +66,24 @@ export function WorkOrderDetailScreen({
     navigation.navigate('WorkOrderEditor', { workOrderId });
   const showOrder = (id: string): void =>
     navigation.setParams({ workOrderId: id });
+  const statusButtons: (ButtonProps | false)[] = [
+    isAllowed('start') && {
+      label: t('detail.start'),
+      variant: 'secondary',
+      onPress: () => runAction(() => workOrders.startWork(workOrderId)),
+    },
+    isAllowed('markDone') && {
+      label: t('detail.markDone'),
+      icon: 'check',
+      onPress: () => navigation.navigate('MarkDone', { workOrderId }),
+    },
+    isAllowed('reopen') && {
+      label: t('detail.reopen'),
+      variant: 'secondary',
+      icon: 'rotate-left',
+      onPress: () => runAction(() => workOrders.reopenWorkOrder(workOrderId)),
+    },
+  ];
 
   return (
     <Screen
@@ -83,27 +102,7 @@ export function WorkOrderDetailScreen({
         />
       }
       footer={
-        <ButtonRow
-          buttons={[
-            isAllowed('start') && {
-              label: t('detail.start'),
-              variant: 'secondary',
-              onPress: () => runAction(() => workOrders.startWork(workOrderId)),
-            },
-            isAllowed('markDone') && {
-              label: t('detail.markDone'),
-              icon: 'check',
-              onPress: () => navigation.navigate('MarkDone', { workOrderId }),
-            },
-            isAllowed('reopen') && {
-              label: t('detail.reopen'),
-              variant: 'secondary',
-              icon: 'rotate-left',
-              onPress: () =>
-                runAction(() => workOrders.reopenWorkOrder(workOrderId)),
-            },
-          ]}
-        />
+        statusButtons.some(Boolean) && <ButtonRow buttons={statusButtons} />
       }
     >
       {syncState === 'conflict' && (

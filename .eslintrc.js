@@ -130,6 +130,12 @@ module.exports = {
       },
     },
     { files: ['__tests__/**'], env: { jest: true, node: true } },
+    {
+      // Users' texts come from src/i18n.
+      files: ['src/**/*.tsx'],
+      excludedFiles: ['*.test.tsx'],
+      rules: { 'react/jsx-no-literals': 'error' },
+    },
     phoneApiRestrictions,
     restrictImports(['index.js'], [DEV]),
     restrictImports(['App.tsx', 'src/**'], [DEV, FIREBASE, NATIVE_ADAPTERS]),

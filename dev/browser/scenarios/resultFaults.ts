@@ -109,13 +109,15 @@ export const scenarios: Scenario[] = [
       const restoreTime = await page.evaluateHandle(() => {
         const { now } = Date;
         Date.now = () => now() + 5 * 60_000;
-        return () => (Date.now = now);
+        return () => {
+          Date.now = now;
+        };
       });
       await page.route(/previews|getPreviewUrl/, route => route.abort());
       await tap('Enlarge image');
       await waitForText('The image link has expired');
       await capture('preview-expired');
-      await restoreTime.evaluate(restore => void restore());
+      await restoreTime.evaluate(restore => restore());
     },
   },
 ];

@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
         phone.platform.transfer.latencyMs = 1000;
         const unsubscribe = phone.user.uploadQueue.store.subscribe(state => {
           if (state.sentCount >= 12) {
-            phone.platform.transfer.fault = 503;
+            phone.clock.isPaused = true;
             unsubscribe();
           }
         });
@@ -98,6 +98,13 @@ export const scenarios: Scenario[] = [
       });
       await waitForText(/ left$/, SERVER_TIMEOUT_MS);
       await capture('uploading', ['small', 'largeText']);
+
+      await control(phone => {
+        phone.platform.transfer.fault = 503;
+        phone.clock.isPaused = false;
+      });
+      await waitForText(/^No answer from the server/);
+      await capture('retrying', ['small']);
 
       await control(phone => phone.setForeground(false));
       await waitForText('Open app to continue');

@@ -6,6 +6,13 @@ export function HandsFreeControls({ phone }: PhoneProps): ReactElement {
   const { audioRecorder, hardwareKeys, speechRecognizer } = phone.platform;
   const [words, setWords] = useState('Deep pothole in the right lane');
 
+  function pressButton(): string | void {
+    hardwareKeys.pressKey();
+    if (phone.services.settings.getState().btButtonId === null) {
+      return 'The app ignores it until you pair it: Settings, “Pair new”.';
+    }
+  }
+
   function speakWords(): string | void {
     if (!speechRecognizer.isListening) {
       return 'The recognizer is not listening. Start a voice note while online.';
@@ -21,10 +28,7 @@ export function HandsFreeControls({ phone }: PhoneProps): ReactElement {
 
   return (
     <>
-      <ActionButton
-        label="Press the Bluetooth button"
-        onRun={() => hardwareKeys.pressKey()}
-      />
+      <ActionButton label="Press the Bluetooth button" onRun={pressButton} />
       <label>
         Speech
         <input value={words} onChange={event => setWords(event.target.value)} />

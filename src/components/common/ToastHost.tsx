@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 import { MOTION_DURATION_MS, sizes, spacing } from '../../theme';
 import { Card } from './Card';
 import { ToneIcon } from './ToneIcon';
@@ -28,28 +31,29 @@ export function showToast(tone: ToastTone, message: string): void {
 
 function ToastCard({
   tone,
-  message,
-}: {
-  tone: ToastTone;
-  message?: string;
-}): ReactElement | null {
-  if (!message) {
+  text1,
+  isVisible,
+}: ToastConfigParams<unknown> & { tone: ToastTone }): ReactElement | null {
+  if (!text1) {
     return null;
   }
   return (
-    <Card style={styles.toast}>
-      <ToneIcon name={ICONS[tone]} tone={tone} size={32} />
-      <Typography variant="label" style={styles.message}>
-        {message}
-      </Typography>
-    </Card>
+    // A dismissed toast stays mounted outside the screen.
+    <View aria-hidden={!isVisible} style={styles.frame}>
+      <Card style={styles.toast}>
+        <ToneIcon name={ICONS[tone]} tone={tone} size={32} />
+        <Typography variant="label" style={styles.message}>
+          {text1}
+        </Typography>
+      </Card>
+    </View>
   );
 }
 
 const toastConfig: ToastConfig = {
-  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
-  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
-  error: ({ text1 }) => <ToastCard tone="error" message={text1} />,
+  success: params => <ToastCard {...params} tone="success" />,
+  info: params => <ToastCard {...params} tone="info" />,
+  error: params => <ToastCard {...params} tone="error" />,
 };
 
 export function ToastHost(): ReactElement {
@@ -65,12 +69,11 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  frame: { width: '92%', maxWidth: sizes.maxContentWidth },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    width: '92%',
-    maxWidth: sizes.maxContentWidth,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
   },
   message: { flex: 1 },

@@ -97,10 +97,10 @@ export function InspectionMap({
       drawnLines.map(({ id, band, positions }) => ({
         id,
         positions,
-        color: isAnalyzed ? GRADE_COLORS[band].fill : colors.accent,
+        color: GRADE_COLORS[band].fill,
         width: isZoomedIn ? 10 : 6,
       })),
-    [colors, drawnLines, isAnalyzed, isZoomedIn],
+    [drawnLines, isZoomedIn],
   );
   const circles = useMemo((): MapCircle[] => {
     if (!viewport) {

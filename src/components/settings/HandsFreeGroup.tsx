@@ -50,6 +50,9 @@ export function HandsFreeGroup(): ReactElement {
   const isFocused = useIsFocused();
   const { settings } = useAppServices();
   const { btButtonId, transcriptionOn, voiceLang } = useStore(settings);
+  const pairingText = btButtonId
+    ? t('settings.paired')
+    : t('settings.notPaired');
 
   function forgetButton(): void {
     settings.setState({ btButtonId: null });
@@ -61,9 +64,12 @@ export function HandsFreeGroup(): ReactElement {
       <Row
         icon="circle-dot"
         label={t('settings.button')}
-        description={
-          btButtonId ? t('settings.paired') : t('settings.notPaired')
-        }
+        description={pairingText}
+        accessibilityLabel={[
+          t('settings.button'),
+          pairingText,
+          t('settings.pairNew'),
+        ].join(', ')}
         accessory={
           <Typography
             variant="label"

@@ -5,7 +5,8 @@ import {
 } from '@kerbline/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStyleHook, GRADE_COLORS, radii, useTheme } from '../../theme';
+import { getOverview } from '../../services/results/gradedLines';
+import { createStyleHook, GRADE_COLORS, radii } from '../../theme';
 import { Icon } from '../common';
 import { TrackSketch } from './TrackSketch';
 
@@ -18,17 +19,13 @@ interface TrackThumbnailProps {
 
 /** The track, in its grade colours once it is analyzed. */
 export function TrackThumbnail({
-  inspection: { summary, trackPolylines },
+  inspection,
   size,
 }: TrackThumbnailProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const parts = summary?.overview.length
-    ? summary.overview
-    : trackPolylines.map(polyline => ({ polyline, band: null }));
-  const lines = parts.map(({ polyline, band }) => ({
+  const lines = getOverview(inspection).map(({ polyline, band }) => ({
     positions: decodePolyline(polyline),
-    color: band ? GRADE_COLORS[band].fill : colors.accent,
+    color: GRADE_COLORS[band].fill,
     width: LINE_WIDTH,
   }));
   const bounds = computeBounds(lines.flatMap(line => line.positions));

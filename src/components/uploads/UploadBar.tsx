@@ -27,15 +27,20 @@ export function UploadBar(): ReactElement | null {
   const { formatDuration, formatNumber, formatPercent } = useFormatters();
   const { uploadGate, uploadQueue } = useUserServices();
   const { status } = useStore(uploadGate.store);
-  const { sentCount, totalCount, remainingMs } = useStore(uploadQueue.store);
-  useAnnouncement(totalCount > 0 ? t(`gate.${status}`) : null);
+  const { sentCount, totalCount, remainingMs, isStalled } = useStore(
+    uploadQueue.store,
+  );
+  const isOpen = status === 'open';
+  const isRetrying = isOpen && isStalled;
+  const statusText = isRetrying ? t('retrying') : t(`gate.${status}`);
+  useAnnouncement(totalCount > 0 ? statusText : null);
   useStatusAnnouncements();
   if (totalCount === 0) {
     return null;
   }
 
-  const isOpen = status === 'open';
   const fraction = sentCount / totalCount;
+  const color = isOpen && !isRetrying ? 'accent' : 'warning';
   const count = totalCount - sentCount;
 
   function getDetail(): string | null {
@@ -45,7 +50,7 @@ export function UploadBar(): ReactElement | null {
     if (count === 0) {
       return t('confirming');
     }
-    return remainingMs === null
+    return remainingMs === null || isRetrying
       ? null
       : t('timeLeft', { duration: formatDuration(remainingMs) });
   }
@@ -53,11 +58,7 @@ export function UploadBar(): ReactElement | null {
   return (
     <Card style={styles.bar}>
       <View accessible style={styles.line}>
-        <Icon
-          name={ICONS[status]}
-          size={15}
-          color={isOpen ? 'accent' : 'warning'}
-        />
+        <Icon name={ICONS[status]} size={15} color={color} />
         <View style={styles.texts}>
           <Typography variant="label" style={styles.title}>
             {isOpen
@@ -67,14 +68,25 @@ export function UploadBar(): ReactElement | null {
                   total: formatNumber(totalCount),
                   percent: formatPercent(fraction),
                 })
-              : t(`gate.${status}`)}
+              : statusText}
           </Typography>
           <Typography variant="caption" color="onSurfaceVariant">
             {getDetail()}
           </Typography>
         </View>
       </View>
-      {isOpen && <ProgressBar label={t('progressLabel')} fraction={fraction} />}
+      {isOpen && (
+        <ProgressBar
+          label={t('progressLabel')}
+          fraction={fraction}
+          color={color}
+        />
+      )}
+      {isRetrying && (
+        <Typography variant="caption" color="warning">
+          {statusText}
+        </Typography>
+      )}
       {(status === 'meteredWifi' || status === 'meteredWifiDeclined') && (
         <MeteredWifiQuestion isDeclined={status === 'meteredWifiDeclined'} />
       )}

@@ -70,9 +70,9 @@ export const handsFree: typeof english = {
     automatic: 'Automatisch transkribiert',
     none: 'Sprachnotiz angehängt',
     details: {
-      pending: '{{duration}} · folgt über WLAN oder mobile Daten',
+      pending: '{{duration}} · sobald Sie online sind',
       automatic: '{{duration}} · zum Prüfen anhören',
-      none: '{{duration}}',
+      none: '{{duration}} · kein Text, bitte anhören',
     },
     play: 'Sprachnotiz abspielen',
     stopPlayback: 'Wiedergabe beenden',

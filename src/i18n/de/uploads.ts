@@ -8,6 +8,7 @@ export const uploads: typeof english = {
   progressLabel: 'Fortschritt des Uploads',
   inspectionProgressLabel: 'Upload von {{name}}',
   timeLeft: 'noch {{duration}}',
+  retrying: 'Der Server antwortet nicht. Neuer Versuch folgt.',
   confirming: 'Fast fertig',
   gate: {
     open: 'Lädt hoch',

@@ -68,9 +68,9 @@ export const handsFree = {
     automatic: 'Automatic transcript',
     none: 'Voice note attached',
     details: {
-      pending: '{{duration}} · follows on Wi-Fi or mobile data',
+      pending: '{{duration}} · once you are online',
       automatic: '{{duration}} · listen to check it',
-      none: '{{duration}}',
+      none: '{{duration}} · no transcript, listen to it',
     },
     play: 'Play voice note',
     stopPlayback: 'Stop playback',

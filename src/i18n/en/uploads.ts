@@ -6,6 +6,7 @@ export const uploads = {
   progressLabel: 'Upload progress',
   inspectionProgressLabel: 'Upload of {{name}}',
   timeLeft: '{{duration}} left',
+  retrying: 'No answer from the server. Trying again.',
   confirming: 'Finishing',
   gate: {
     open: 'Uploading',

@@ -26,6 +26,20 @@ test('retries after 2, 4, 8 … 300 s and fails with the 10th failure', async ()
   expect(delaysS).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300]);
 });
 
+test.each([
+  ['one failure', 1000, false],
+  ['two failures', 3000, true],
+  ['the transfer that follows them', 7000, false],
+])('after %s, at %i ms, isStalled is %s', async (_, elapsedMs, expected) => {
+  phone.storeInspection({ imageCount: 1 });
+  mediaStore.remainingFailureCount = 2;
+
+  phone.setConnection('wifi');
+  await phone.clock.advanceBy(elapsedMs);
+
+  expect(phone.services.uploadQueue.store.getState().isStalled).toBe(expected);
+});
+
 test('counts failures per capture', async () => {
   phone.storeInspection({ imageCount: 3 });
   mediaStore.remainingFailureCount = 27;

@@ -19,11 +19,12 @@ export interface RetryOptions {
   signal: AbortSignal;
   /** Outlives `signal`, so that counting continues when the gate opens again. */
   failureCountByName: Map<string, number>;
+  onBackoff(failureCount: number): void;
 }
 
 /** Repeats `attempt` with backoff. Rejects on abort, on a refusal and with the 10th failure of `name`. */
 export async function runWithRetry<Result>(
-  { clock, session, signal, failureCountByName }: RetryOptions,
+  { clock, session, signal, failureCountByName, onBackoff }: RetryOptions,
   name: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
@@ -46,6 +47,7 @@ export async function runWithRetry<Result>(
       if (failureCount >= MAX_FAILURE_COUNT) {
         throw error;
       }
+      onBackoff(failureCount);
       await waitForTimeout(clock, computeRetryDelayMs(failureCount), signal);
     }
   }

@@ -9,6 +9,8 @@ import {
 /** The time left is estimated from this many of the latest transfers. */
 const MIN_SAMPLE_COUNT = 10;
 const MAX_SAMPLE_COUNT = 200;
+/** A single failure is routine on poor Wi-Fi. */
+const STALL_FAILURE_COUNT = 2;
 
 export interface UploadProgressState {
   /** `sentCount` of `totalCount` covers every inspection since the queue was last empty. */
@@ -18,6 +20,8 @@ export interface UploadProgressState {
   remainingByteCount: number;
   /** Null until the speed is known. */
   remainingMs: number | null;
+  /** A request has failed repeatedly, and no image has arrived since. */
+  isStalled: boolean;
   /** Of the inspections that the server has not confirmed. */
   uploadedCountById: Record<string, number>;
   /** Images that exist only on this phone, including those of failed and interrupted inspections. */
@@ -33,9 +37,11 @@ export interface UploadProgress {
   store: ReadonlyStore<UploadProgressState>;
   publishProgress(uploads: UnconfirmedUpload[]): void;
   recordTransfer(): void;
+  recordFailure(failureCount: number): void;
   /** Keeps a confirmed inspection in the totals, so that the bar does not move backwards. */
   recordConfirmation(imageCount: number): void;
-  resetSpeed(): void;
+  /** Forgets the speed and the failures of the previous run of the queue. */
+  startRun(): void;
 }
 
 function buildIdleState(sentCount: number): UploadProgressState {
@@ -44,6 +50,7 @@ function buildIdleState(sentCount: number): UploadProgressState {
     totalCount: sentCount,
     remainingByteCount: 0,
     remainingMs: null,
+    isStalled: false,
     uploadedCountById: {},
     unsentImageCount: 0,
   };
@@ -53,6 +60,7 @@ export function createUploadProgress(clock: Clock): UploadProgress {
   const store = createStore<UploadProgressState>(() => buildIdleState(0));
   let transferTimesMs: number[] = [];
   let confirmedCount = 0;
+  let isStalled = false;
 
   function estimateDurationMs(imageCount: number): number | null {
     if (transferTimesMs.length < MIN_SAMPLE_COUNT) {
@@ -85,18 +93,23 @@ export function createUploadProgress(clock: Clock): UploadProgress {
       state.remainingMs = estimateDurationMs(
         state.totalCount - state.sentCount,
       );
-      store.setState(state);
+      store.setState({ ...state, isStalled });
     },
     recordTransfer() {
+      isStalled = false;
       transferTimesMs.push(clock.now());
       if (transferTimesMs.length > MAX_SAMPLE_COUNT) {
         transferTimesMs.shift();
       }
     },
+    recordFailure(failureCount) {
+      isStalled ||= failureCount >= STALL_FAILURE_COUNT;
+    },
     recordConfirmation(imageCount) {
       confirmedCount += imageCount;
     },
-    resetSpeed() {
+    startRun() {
+      isStalled = false;
       transferTimesMs = [];
     },
   };

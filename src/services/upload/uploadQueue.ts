@@ -110,6 +110,10 @@ export function createUploadQueue(
         session: context.session,
         signal,
         slots,
+        onBackoff(failureCount) {
+          progress.recordFailure(failureCount);
+          publishProgress();
+        },
         onProgress() {
           progress.recordTransfer();
           publishProgress();
@@ -134,7 +138,7 @@ export function createUploadQueue(
 
   async function sendPendingInspections(): Promise<void> {
     isRunning = true;
-    progress.resetSpeed();
+    progress.startRun();
     const releaseWakeLock = keepAwakeWhileCharging(power);
     for (let next = findNextInspection(); next; next = findNextInspection()) {
       await sendInspection(next.id);

@@ -6,9 +6,11 @@ export async function holdRequests(
   urlPattern: RegExp,
 ): Promise<() => void> {
   let releaseRequests = (): void => {};
-  const release = new Promise<void>(resolve => {
+  const releasePromise = new Promise<void>(resolve => {
     releaseRequests = resolve;
   });
-  await page.route(urlPattern, route => release.then(() => route.continue()));
+  await page.route(urlPattern, route =>
+    releasePromise.then(() => route.continue()),
+  );
   return releaseRequests;
 }

@@ -42,7 +42,11 @@ export class SyncSimulation {
   }
 
   /** The first server version that holds the edit's value. */
-  findArrival({ orderId, field, value }: SavedEdit): WorkOrder | undefined {
+  findCommittedVersion({
+    orderId,
+    field,
+    value,
+  }: SavedEdit): WorkOrder | undefined {
     return this.server.history.find(
       order => order.id === orderId && String(order[field]) === value,
     );
@@ -147,7 +151,7 @@ export class SyncSimulation {
       edit =>
         edit.device === device &&
         edit.orderId === orderId &&
-        !this.findArrival(edit),
+        !this.findCommittedVersion(edit),
     );
   }
 

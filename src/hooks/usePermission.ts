@@ -25,9 +25,9 @@ export function usePermission(name: PermissionName): PermissionState {
   }, [isForeground, name, permissions]);
 
   const request = useCallback(async () => {
-    const answer = await permissions.request(name);
-    setStatus(answer);
-    return answer;
+    const newStatus = await permissions.request(name);
+    setStatus(newStatus);
+    return newStatus;
   }, [name, permissions]);
 
   return { status, request };

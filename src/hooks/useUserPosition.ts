@@ -43,10 +43,10 @@ export function useUserPosition(isEnabled = true): UserPosition {
     fix,
     isUnavailable: !isSwitchedOn || (status !== null && !isGranted(status)),
     async requestAccess() {
-      const answer = isGranted(status) ? status : await request();
+      const newStatus = isGranted(status) ? status : await request();
       const isLocationEnabled = await location.isLocationEnabled();
       setIsSwitchedOn(isLocationEnabled);
-      return isGranted(answer) && isLocationEnabled;
+      return isGranted(newStatus) && isLocationEnabled;
     },
     openSettings: () =>
       isGranted(status)

@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
         });
         phone.setConnection('wifi');
       });
-      await waitForText(/ left$/, SERVER_TIMEOUT_MS);
+      await waitForText(/^1[2-4] of /, SERVER_TIMEOUT_MS);
       await capture('uploading', ['small', 'largeText']);
 
       await control(phone => {

@@ -24,9 +24,9 @@ function MicrophoneRow(): ReactElement | null {
   const [isJustGranted, setIsJustGranted] = useState(false);
 
   async function allowMicrophone(): Promise<void> {
-    const answer = await requestVoicePermissions(permissions);
-    setIsJustGranted(answer === 'granted');
-    if (answer === 'blocked') {
+    const permissionStatus = await requestVoicePermissions(permissions);
+    setIsJustGranted(permissionStatus === 'granted');
+    if (permissionStatus === 'blocked') {
       await permissions.openSettings();
     }
   }

@@ -135,14 +135,14 @@ function expectConvergence({ server, devices }: SyncSimulation) {
 function expectNoLostEdit(simulation: SyncSimulation) {
   const { server } = simulation;
   for (const edit of simulation.savedEdits) {
-    const arrival = simulation.findArrival(edit);
-    expect(arrival).toBeDefined();
+    const committedVersion = simulation.findCommittedVersion(edit);
+    expect(committedVersion).toBeDefined();
 
     const unseenVersions = server.history.filter(
       ({ id, version, updatedBy }) =>
         id === edit.orderId &&
         version > edit.seenVersion &&
-        version < arrival.version &&
+        version < committedVersion.version &&
         updatedBy !== edit.device.profile.userId,
     );
     expect(unseenVersions).toEqual([]);

@@ -67,6 +67,23 @@ test('an admin’s deletion becomes a tombstone', async () => {
   expect(server.getOrder('order').deletedAt).toEqual(expect.any(Number));
 });
 
+test('a photo is not uploaded while its order’s deletion is unconfirmed', async () => {
+  const { server, device } = await startSyncedDevice(undefined, ADMIN);
+  device.setConnection('cellular');
+  device.workOrders.editWorkOrder('order', {
+    photoKeys: [await device.importPhoto()],
+  });
+  device.workOrders.deleteWorkOrder('order');
+  device.app.backend.lostRequestCount = 1;
+  void device.workOrders.syncNow();
+  await server.runUntilIdle();
+
+  device.setConnection('wifi');
+  await server.runUntilIdle();
+
+  expect(device.app.mediaStore.putTimesMs).toEqual([]);
+});
+
 test('deleting an order removes its draft', async () => {
   const { device } = await startSyncedDevice(undefined, ADMIN);
   const { drafts } = device.workOrders;
@@ -218,6 +235,22 @@ describe('"keep order" after a refused deletion', () => {
     await server.runUntilIdle();
 
     expect(server.getOrder(id).title).toBe('Edited');
+  });
+
+  test('uploads a photo when the creation commits after a later launch', async () => {
+    const { server, device, id, deleteAndSync } =
+      await startUnconfirmedCreation('lostRequestCount');
+    const key = await device.importPhoto();
+    device.workOrders.editWorkOrder(id, { photoKeys: [key] });
+    const { base, sentMutation } = device.getEntry(id).record;
+    await deleteAndSync();
+    server.commitMutation(base, sentMutation, OWNER);
+    await server.runUntilIdle();
+
+    device.workOrders.discardLocalEdit(id);
+    await server.runUntilIdle();
+
+    expect([...server.attachmentKeys]).toEqual([key]);
   });
 
   test('uploads a photo added before the deletion', async () => {

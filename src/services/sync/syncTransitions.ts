@@ -90,7 +90,8 @@ export function receiveRefusal(
 /** The queued attachments that the order still shows. Those of a blocked edit or a deleted order wait. */
 export function listSendableKeys(record: WorkOrderRecord): string[] {
   const keys =
-    record.blockReason || isDeletion(record.pendingEdit)
+    record.blockReason ||
+    isDeletion(mergeEdits(record.sentMutation, record.pendingEdit))
       ? []
       : listLocalKeys(record);
   return record.unsentKeys.filter(key => keys.includes(key));

@@ -96,6 +96,25 @@ test('appends the transcript again after "keep server" dropped it', async () => 
   expect(server.getOrder('order').description).toBe('Theirs. Blocked drain');
 });
 
+test('a refused transcript stays discarded', async () => {
+  const { server, device, transcribe, connectDevice } =
+    await recordNoteOffline();
+  device.app.mediaStore.latencyMs = 5000;
+  transcribe.mockImplementation(async () => {
+    device.app.backend.mutationErrorById.set(
+      'order',
+      new BackendError('refused', 'invalid-argument'),
+    );
+    return 'blocked drain';
+  });
+  await connectDevice();
+
+  device.workOrders.discardLocalEdit('order');
+  await server.runUntilIdle();
+
+  expect(device.getEntry('order').syncState).toBe('synced');
+});
+
 test('appends nothing when the note is removed during its transcription', async () => {
   const { server, device, transcribe, connectDevice } =
     await recordNoteOffline();

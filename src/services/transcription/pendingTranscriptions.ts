@@ -22,6 +22,11 @@ function hasPendingNote(order: WorkOrder): boolean {
   return order.voiceNote?.transcription === 'pending';
 }
 
+/** After a conflict, "Keep server" can make a transcribed note pending again. */
+function canConflict({ syncState }: WorkOrderEntry): boolean {
+  return syncState === 'local' || syncState === 'conflict';
+}
+
 /** Transcribes each voice note that this phone recorded, once its audio has been uploaded. */
 export function startPendingTranscriptions(
   {
@@ -86,12 +91,12 @@ export function startPendingTranscriptions(
     workOrderId: string,
     voiceNote: VoiceNote,
   ): Promise<void> {
+    if (!findReadyEntry(workOrderId, voiceNote.key) || !gate.isOpen()) {
+      return;
+    }
     // Only the phone that has the file transcribes it, so that the text is appended once.
-    if (
-      !findReadyEntry(workOrderId, voiceNote.key) ||
-      !(await hasLocalFile(voiceNote)) ||
-      !gate.isOpen()
-    ) {
+    if (!(await hasLocalFile(voiceNote))) {
+      watchedOrderIds.delete(workOrderId);
       return;
     }
     const transcript = await fetchTranscript(voiceNote);
@@ -119,8 +124,7 @@ export function startPendingTranscriptions(
         await transcribeNote(workOrderId, voiceNote).catch(error =>
           errors.push(error),
         );
-      } else if (!entry || entry.syncState === 'synced') {
-        // Until the order is synced, discarding its edit can make the note pending again.
+      } else if (!entry || !canConflict(entry)) {
         watchedOrderIds.delete(workOrderId);
       }
     }
@@ -132,8 +136,9 @@ export function startPendingTranscriptions(
   function watchOrders(entries: readonly WorkOrderEntry[]): void {
     entries
       .filter(
-        ({ order, record }) =>
-          hasPendingNote(order) || hasPendingNote(record.base),
+        entry =>
+          hasPendingNote(entry.order) ||
+          (hasPendingNote(entry.record.base) && canConflict(entry)),
       )
       .forEach(({ order }) => watchedOrderIds.add(order.id));
     void task.requestRun();

@@ -40,6 +40,8 @@ export interface WorkOrderRepository {
   /** The listed orders, unsorted. Returns the same array until `revision` rises. */
   getEntries(): readonly WorkOrderEntry[];
   getUnsentEntries(): WorkOrderEntry[];
+  /** Includes deleted orders. */
+  getAllEntries(): WorkOrderEntry[];
   /** Throws when storage cannot be written; a record is shown only after it is stored. */
   saveRecords(records: readonly WorkOrderRecord[]): void;
   /** Does nothing when the order is unknown. */
@@ -166,6 +168,7 @@ export function createWorkOrderRepository({
       return listedEntries;
     },
     getUnsentEntries: () => [...unsentEntryById.values()],
+    getAllEntries: () => [...entryById.values()],
     saveRecords,
     updateRecord(id, update) {
       const entry = getEntry(id);

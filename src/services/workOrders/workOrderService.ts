@@ -16,14 +16,19 @@ import {
   type WorkOrderActions,
 } from './workOrderActions';
 import { createWorkOrderDrafts, type WorkOrderDrafts } from './workOrderDrafts';
+import { isCreationCancelled } from './workOrderRecord';
 import {
   createWorkOrderRepository,
+  type WorkOrderEntry,
   type WorkOrderRepository,
 } from './workOrderRepository';
 import {
   createWorkOrderViewStore,
   type WorkOrderView,
 } from './workOrderViewStore';
+
+/** A creation that has not reached the server after this time never will. */
+const MAX_CREATION_DELAY_MS = 24 * 3_600_000;
 
 /** The signed-in member's work orders. Every change is stored on the phone first and synced later. */
 export interface WorkOrderService
@@ -92,14 +97,27 @@ export function createWorkOrderService(
     uploadQueue,
   });
 
+  function isDeletionFinal({
+    order,
+    record,
+    syncState,
+  }: WorkOrderEntry): boolean {
+    if (order.deletedAt === null || syncState !== 'synced') {
+      return false;
+    }
+    return (
+      !isCreationCancelled(record) ||
+      clock.now() - order.deletedAt > MAX_CREATION_DELAY_MS
+    );
+  }
+
   // Once per launch, after the first successful sync. An unreadable record may refer to any file.
   const cancelCleanup = recordSync.status.subscribe(({ phase }) => {
     if (phase === 'idle' && !hasUnreadableRecord) {
       cancelCleanup();
       attachmentFiles
         .removeUnusedFiles(
-          // An unsent deletion is not listed, and can still be refused.
-          [...repository.getEntries(), ...repository.getUnsentEntries()],
+          repository.getAllEntries().filter(entry => !isDeletionFinal(entry)),
           drafts.listDraftAttachmentKeys(),
         )
         .catch(error =>

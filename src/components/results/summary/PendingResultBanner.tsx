@@ -1,6 +1,7 @@
 import type { Inspection } from '@kerbline/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { isUploadConfirmed } from '../../../services/inspections/localInspection';
 import { useUserServices } from '../../../hooks/useServices';
 import { Banner } from '../../common';
@@ -27,10 +28,12 @@ export function PendingResultBanner({
   inspection: Inspection;
 }): ReactElement {
   const { t } = useTranslation(['results', 'uploads']);
-  const { profile } = useUserServices().context;
+  const isOnPhone = useStore(
+    useUserServices().inspections.store,
+    state => inspection.id in state.inspectionById,
+  );
   const { retry, isRetrying } = useInspectionActions();
-  const canRetry =
-    inspection.status === 'failed' && inspection.userId === profile.userId;
+  const canRetry = inspection.status === 'failed' && isOnPhone;
   const stage = getStage(inspection);
   return (
     <Banner

@@ -43,6 +43,7 @@ export function LocationPreview({
           {
             ...buildPinMarker('pin', pin, {}),
             ...dragHandlers,
+            onPress,
             accessibilityLabel: t('picker.pin'),
           },
         ]}

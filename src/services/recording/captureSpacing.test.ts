@@ -37,6 +37,29 @@ test.each([1, 8, 14, 30])(
   },
 );
 
+test.each([
+  ['accelerating', 1, 2],
+  ['braking', 21, -2],
+])(
+  'keeps pace with the road while %s',
+  async (_, initialSpeedMps, changeMps) => {
+    await phone.drive(0, initialSpeedMps);
+    for (let second = 1; second <= 10; second++) {
+      const speedMps = initialSpeedMps + second * changeMps;
+      await phone.clock.advanceBy(1000);
+      phone.position = offsetPosition(
+        phone.position,
+        60,
+        speedMps - changeMps / 2,
+      );
+      await phone.drive(0, speedMps);
+    }
+
+    const errorsM = listSpacingsM().map(spacingM => Math.abs(spacingM - 4));
+    expect(Math.max(...errorsM)).toBeLessThan(0.4);
+  },
+);
+
 test('takes no image below 2 km/h', async () => {
   await phone.drive(60, 0.5);
 

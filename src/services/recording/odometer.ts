@@ -8,6 +8,8 @@ const SPEED_TOLERANCE_SHARE = 0.1;
 /** The prediction closes its error over this time, at no more than this share of the speed. */
 const CONVERGENCE_TIME_S = 4;
 const MAX_CORRECTION_SHARE = 0.1;
+/** A faster change of speed is a receiver error or an emergency stop, and does not continue. */
+const MAX_ACCELERATION_MPS2 = 3.5;
 
 /** The great-circle step, or speed × time where that step contradicts the reported speed. */
 function computeStepM(start: Motion, end: Motion): number {
@@ -22,6 +24,18 @@ function computeStepM(start: Motion, end: Motion): number {
     Math.abs(stepM / durationS - speedMps) >
       Math.max(SPEED_TOLERANCE_MPS, SPEED_TOLERANCE_SHARE * speedMps);
   return isJump ? speedMps * durationS : stepM;
+}
+
+/** The mean speed until the next fix, if the vehicle keeps accelerating or braking as it did. */
+function predictSpeedMps(previous: Motion | null, current: Motion): number {
+  if (!previous || !current.isSpeedReported || current.speedMps === 0) {
+    return current.speedMps;
+  }
+  const changeMps = current.speedMps - previous.speedMps;
+  const durationS = (current.timeMs - previous.timeMs) / 1000;
+  return Math.abs(changeMps) > MAX_ACCELERATION_MPS2 * durationS
+    ? current.speedMps
+    : Math.max(0, current.speedMps + changeMps / 2);
 }
 
 /** The distance measured at each fix, and a continuous prediction of it between fixes. */
@@ -60,19 +74,20 @@ export function createOdometer(initialDistanceM: number): Odometer {
     addMotion(motion, nowMs) {
       const { speedMps, timeMs } = motion;
       measuredM += lastMotion ? computeStepM(lastMotion, motion) : 0;
+      const predictedSpeedMps = predictSpeedMps(lastMotion, motion);
       lastMotion = motion;
       // Includes the distance driven after the prediction ended, so that it is skipped and not caught up.
       const startM = extrapolateDistanceM(nowMs);
       const errorM = measuredM + (speedMps * (nowMs - timeMs)) / 1000 - startM;
       const correctionMps = Math.min(
         Math.abs(errorM) / CONVERGENCE_TIME_S,
-        MAX_CORRECTION_SHARE * speedMps,
+        MAX_CORRECTION_SHARE * predictedSpeedMps,
       );
       prediction = {
         startM,
         startMs: nowMs,
         endMs: timeMs + MAX_PREDICTION_MS,
-        speedMps: speedMps + Math.sign(errorM) * correctionMps,
+        speedMps: predictedSpeedMps + Math.sign(errorM) * correctionMps,
       };
     },
     breakTrack(nowMs) {

@@ -10,6 +10,7 @@ import {
   type Inspection,
 } from '@kerbline/contract';
 import sharp from 'sharp';
+import { v5 as uuidV5 } from 'uuid';
 import { gradeInspection } from '../../functions/src/analysis/grading/gradeInspection';
 import { writeGrades } from '../../functions/src/analysis/queue/writeGrades';
 import { buildPreviewKey } from '../../functions/src/media/objectKeys';
@@ -55,7 +56,7 @@ async function seedInspection(
   { slug, name, member, ageDays, waypoints, conditions }: InspectionFixture,
 ): Promise<void> {
   const { orgId, userId } = organisation.members[member];
-  const id = `${orgId}-${slug}`;
+  const id = uuidV5(slug, orgId);
   const startedAt = new Date(nowMs - ageDays * DAY_MS).setHours(9, 10);
   const captures = buildFixtureCaptures(findRoute(waypoints), conditions);
 

@@ -1,4 +1,5 @@
 import type { Organisation, Profile, Role } from '@kerbline/contract';
+import { v5 as uuidV5 } from 'uuid';
 
 export type MemberName = 'driver' | 'worker' | 'admin';
 
@@ -29,14 +30,15 @@ const WESTMOOR = {
   },
 } as const;
 
-/** Member ids and addresses derive from `id`, so each `id` gives a separate organisation. */
+/** All ids and addresses derive from `slug`, so each `slug` gives a separate organisation. */
 export function buildSeedOrganisation(
-  id: string,
+  slug: string,
   { name, kind, displayNames }: typeof ALDERFORD | typeof WESTMOOR = ALDERFORD,
 ): SeedOrganisation {
+  const id = uuidV5(`${slug}.test`, uuidV5.DNS);
   const buildMember = (member: MemberName, role: Role): Profile => ({
-    userId: `${id}-${member}`,
-    email: `${member}@${id}.test`,
+    userId: uuidV5(member, id),
+    email: `${member}@${slug}.test`,
     displayName: displayNames[member],
     role,
     orgId: id,

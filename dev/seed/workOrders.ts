@@ -10,6 +10,7 @@ import {
 } from '@kerbline/contract';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { v5 as uuidV5 } from 'uuid';
 import { getStreetPosition } from '../world/town';
 import type { MemberName } from './organisations';
 import type { SeedContext } from './seedContext';
@@ -70,7 +71,7 @@ async function seedWorkOrder(
 
   const createdAt = nowMs - index * CREATION_INTERVAL_MS - 4 * EDIT_INTERVAL_MS;
   let order = buildNewWorkOrder(
-    { id: `${orgId}-order-${index + 1}`, orgId, createdBy, createdAt },
+    { id: uuidV5(`order-${index}`, orgId), orgId, createdBy, createdAt },
     buildWorkOrderContent({
       title,
       description,

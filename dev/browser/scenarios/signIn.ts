@@ -48,7 +48,10 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { admin, capture, control, fill, organisation, waitForText } =
         context;
-      const email = `visitor@${organisation.id}.test`;
+      const email = organisation.members.driver.email.replace(
+        'driver',
+        'visitor',
+      );
       await requestCode(context, email);
       const code = await fetchSignInCode(admin.addresses, email);
       await fill('6-digit code', code.slice(0, 4));

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { LOOPBACK_HOST } from '../../backend/addresses';
 import type { AdminClient } from '../../backend/adminClient';
 import { buildJsonReply, type HttpReply } from '../../backend/httpServer';
-import { buildSeedOrganisation } from '../../seed/organisations';
+import { SEED_ORGANISATIONS } from '../../seed/organisations';
 import { editWorkOrderAsWebSystem } from '../../seed/workOrders';
 import { renderPhoto } from '../../world/frames/renderPhoto';
 import { buildTownGeoJson } from '../../world/townGeoJson';
@@ -51,14 +51,16 @@ export function createApiPlugin({
         z.enum(WORK_ORDER_CATEGORIES).parse(query.get('category')),
       ).then(buildJpegReply),
     'POST /work-order-edit': async query => {
-      const { members } = buildSeedOrganisation(
-        idSchema.parse(query.get('orgId')),
-      );
+      const orgId = query.get('orgId');
+      const organisation = SEED_ORGANISATIONS.find(({ id }) => id === orgId);
+      if (!organisation) {
+        throw new Error(`orgId ${orgId} is not a seeded organisation`);
+      }
       const workOrderId = idSchema.parse(query.get('workOrderId'));
       await editWorkOrderAsWebSystem(
         admin.firestore,
         workOrderId,
-        members.admin.userId,
+        organisation.members.admin.userId,
       );
       return { status: 204 };
     },

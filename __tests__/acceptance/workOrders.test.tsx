@@ -146,6 +146,25 @@ test.each([
   },
 );
 
+test('the conflict prompt names a change to another field', async () => {
+  const { owner, admin } = await createTestOrganisation(firestore);
+  const order = await storeWorkOrder(firestore, owner);
+  const phone = await renderApp(owner);
+  await openWorkOrdersTab();
+  await findText('Synced');
+  phone.setConnection('none');
+  phone.user.workOrders.startWork(order.id);
+  await editWorkOrderAsWebSystem(firestore, order.id, admin.userId, {
+    priority: 'urgent',
+  });
+
+  phone.setConnection('wifi');
+
+  expect(
+    await findText('Priority changed from Medium to Urgent'),
+  ).toBeOnTheScreen();
+});
+
 test('a colleague’s completion reaches the owner with its photo, and the history records it', async () => {
   const { owner, colleague } = await createTestOrganisation(firestore);
   const order = await storeWorkOrder(firestore, owner);

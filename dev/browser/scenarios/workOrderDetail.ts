@@ -51,7 +51,7 @@ export const scenarios: Scenario[] = [
         photoKeys: [],
         captureRef: { inspectionId: 'not-uploaded', seq: 0 },
       });
-      await waitForText('Shown once the survey image is anonymized');
+      await waitForText(/^The survey image is not anonymized/);
       await capture('long-text', ['small', 'largeText']);
       await scrollTo('Delete work order');
       await tap('Delete work order');
@@ -113,6 +113,20 @@ export const scenarios: Scenario[] = [
       await tap('Keep server');
       await waitForText('This order is no longer here');
       await capture('missing');
+    },
+  },
+  {
+    name: 'conflict-other-field',
+    async run(context) {
+      const { capture, control, tap, waitForText } = context;
+      const editRemotely = await openOrder(context);
+      await control(phone => phone.setConnection('cellular'));
+      await tap('Start work');
+      await editRemotely({ priority: 'low' });
+      await control(phone => phone.setConnection('wifi'));
+      await waitForText('Keep mine');
+      await waitForText('Priority changed from High to Low');
+      await capture('conflict-other-field');
     },
   },
   {

@@ -77,7 +77,7 @@ const useStyles = createStyleHook(colors =>
     },
     badge: {
       position: 'absolute',
-      top: -spacing.xs,
+      top: -2,
       right: -spacing.xs,
       minWidth: 22,
       height: 22,

@@ -69,9 +69,10 @@ export const assess: typeof english = {
   chargerDisconnectedAt: 'Kein Ladekabel: Akku {{level}}',
   interrupted: {
     title: 'Aufnahme unterbrochen',
-    saved_one: '{{name}}: {{distance}} und {{count, number}} Bild sind sicher.',
+    saved_one:
+      '{{name}}: {{distance}} und {{count, number}} Bild sind gesichert.',
     saved_other:
-      '{{name}}: {{distance}} und {{count, number}} Bilder sind sicher.',
+      '{{name}}: {{distance}} und {{count, number}} Bilder sind gesichert.',
     finish: 'Beenden',
   },
   recording: 'Aufnahme',
@@ -89,7 +90,7 @@ export const assess: typeof english = {
       message: 'Es geht weiter, sobald Sie zu Kerbline zurückkehren.',
     },
     waitingForGps: {
-      title: 'Warte auf GPS',
+      title: 'Warten auf GPS',
       message: 'Es geht von selbst weiter.',
     },
     tooFast: {
@@ -97,8 +98,8 @@ export const assess: typeof english = {
       message: 'Die Kamera schafft bis zu {{speed}}.',
     },
     cameraStopped: {
-      title: 'Kamera steht',
-      message: 'Sie startet neu. Ihre Bilder sind sicher.',
+      title: 'Kamera ausgefallen',
+      message: 'Sie startet neu. Ihre Bilder sind gesichert.',
     },
     stopping: {
       title: 'Speichert',
@@ -132,27 +133,27 @@ export const assess: typeof english = {
     unfinished: {
       title: 'Die Befahrung ist nicht beendet',
       message:
-        'Das Telefon konnte nicht speichern. Ihre Bilder sind sicher. Geben Sie Speicher frei und tippen Sie auf Beenden.',
+        'Das Telefon konnte nicht speichern. Ihre Bilder sind gesichert. Geben Sie Speicher frei und tippen Sie auf Beenden.',
     },
     storageFull: {
       title: 'Beendet: Der Speicher ist voll',
       message:
-        'Weniger als 500 MB sind frei. Ihre Bilder sind sicher. Laden Sie sie hoch und löschen Sie dann die lokale Kopie.',
+        'Weniger als 500 MB sind frei. Ihre Bilder sind gesichert. Laden Sie sie hoch und löschen Sie dann die lokale Kopie.',
     },
     batteryEmpty: {
       title: 'Beendet: Der Akku ist fast leer',
       message:
-        'Ihre Bilder sind sicher und vorgemerkt. Schließen Sie vor dem nächsten Start das Ladekabel an.',
+        'Ihre Bilder sind gesichert und vorgemerkt. Schließen Sie vor dem nächsten Start das Ladekabel an.',
     },
     writeFailed: {
       title: 'Beendet: Bilder ließen sich nicht speichern',
       message:
-        'Die früheren Bilder sind sicher und vorgemerkt. Prüfen Sie den freien Speicher und starten Sie erneut.',
+        'Die früheren Bilder sind gesichert und vorgemerkt. Prüfen Sie den freien Speicher und starten Sie erneut.',
     },
     imageLimit: {
       title: 'Beendet: Diese Befahrung ist voll',
       message:
-        'Ihre Bilder sind sicher und vorgemerkt. Starten Sie eine neue Befahrung.',
+        'Ihre Bilder sind gesichert und vorgemerkt. Starten Sie eine neue Befahrung.',
     },
   },
 };

@@ -10,7 +10,7 @@ export const auth: typeof english = {
   expired: {
     title: 'Bitte melden Sie sich erneut an',
     message:
-      'Ihre Anmeldung ist abgelaufen. Nicht gesendete Bilder und Aufträge sind auf diesem Telefon sicher.',
+      'Ihre Anmeldung ist abgelaufen. Nicht gesendete Bilder und Aufträge sind auf diesem Telefon gesichert.',
   },
   checkEmail: 'Postfach prüfen',
   codeSentTo: 'Ihr 6-stelliger Code ging an',
@@ -23,7 +23,7 @@ export const auth: typeof english = {
   noOrganisation: {
     title: 'Konto mit keiner Organisation verknüpft',
     message:
-      'Bitten Sie Ihre Verwaltung, {{email}} hinzuzufügen, und melden Sie sich dann erneut an.',
+      'Bitten Sie Ihren Admin, {{email}} hinzuzufügen, und melden Sie sich dann erneut an.',
   },
   errors: {
     invalidEmail: 'Geben Sie eine Adresse wie name@ihre-gemeinde.de ein.',

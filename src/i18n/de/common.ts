@@ -27,15 +27,15 @@ export const common: typeof english = {
   storageProblem: {
     title: 'Einige Daten ließen sich nicht öffnen',
     unreadable:
-      'Sie bleiben unverändert auf diesem Telefon. Informieren Sie Ihre Verwaltung und installieren Sie die App nicht neu.',
+      'Sie bleiben unverändert auf diesem Telefon. Informieren Sie Ihren Admin und installieren Sie die App nicht neu.',
     newerVersion:
-      'Eine neuere Version von Kerbline hat sie gespeichert. Sie sind sicher: Aktualisieren Sie die App, um sie wieder zu sehen.',
+      'Eine neuere Version von Kerbline hat sie gespeichert. Sie sind gesichert: Aktualisieren Sie die App, um sie wieder zu sehen.',
     writeFailedTitle: 'Speichern fehlgeschlagen',
     writeFailed:
       'Geben Sie Speicher frei. Ihre letzten Einstellungen und Entwürfe können beim Schließen der App verloren gehen.',
   },
   crash: {
     title: 'Etwas ist schiefgelaufen',
-    message: 'Ihre Bilder und Aufträge sind auf diesem Telefon sicher.',
+    message: 'Ihre Bilder und Aufträge sind auf diesem Telefon gesichert.',
   },
 };

@@ -61,7 +61,7 @@ export const handsFree: typeof english = {
   note: {
     record: 'Sprachnotiz aufnehmen',
     stop: 'Sprachnotiz beenden',
-    live: 'Hört zu',
+    live: 'Jetzt sprechen',
     audio: 'Aufnahme läuft',
     liveHint: 'Beschreiben Sie den Schaden.',
     audioHint: 'Wird am Auftrag gespeichert.',

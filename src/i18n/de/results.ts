@@ -60,7 +60,7 @@ export const results: typeof english = {
     title: 'Straßenzustand',
     distance: 'Strecke',
     images: 'Bilder',
-    coverage: 'Erfasst',
+    coverage: 'Abdeckung',
     damage: 'Schäden',
     worstSegments: 'Schlechteste Abschnitte',
     tapHint: 'Oder auf die Strecke tippen',
@@ -77,21 +77,21 @@ export const results: typeof english = {
     sending: {
       title: 'Noch nicht bewertet',
       message:
-        'Die Bilder sind auf diesem Telefon sicher. Die Noten erscheinen hier nach dem Upload.',
+        'Die Bilder sind auf diesem Telefon gesichert. Die Noten erscheinen hier nach dem Upload.',
     },
     analyzing: {
-      title: 'Bewertung läuft',
+      title: 'Auswertung läuft',
       message:
         'Gesichter und Kennzeichen werden verdeckt und die Schäden bewertet. Die Noten erscheinen von selbst.',
     },
     uploadFailed: {
       title: 'Upload abgebrochen',
-      message: 'Die Bilder sind auf diesem Telefon sicher.',
+      message: 'Die Bilder sind auf diesem Telefon gesichert.',
     },
     analysisFailed: {
-      title: 'Analyse abgebrochen',
+      title: 'Auswertung abgebrochen',
       message:
-        'Die Bilder sind angekommen. Wer gefahren ist, kann die Analyse neu starten.',
+        'Die Bilder sind angekommen. Wer gefahren ist, kann die Auswertung neu starten.',
     },
   },
   viewer: {

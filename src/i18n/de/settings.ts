@@ -52,7 +52,7 @@ export const settings: typeof english = {
     workOrders_other: '{{count, number}} Aufträge',
     staySignedIn: 'Angemeldet bleiben',
   },
-  roles: { field: 'Außendienst', admin: 'Verwaltung' },
+  roles: { field: 'Außendienst', admin: 'Admin' },
   organisationKinds: {
     municipality: 'Gemeinde',
     county: 'Landkreis',

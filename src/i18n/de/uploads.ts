@@ -14,10 +14,10 @@ export const uploads: typeof english = {
     open: 'Lädt hoch',
     signInRequired: 'Zum Fortsetzen anmelden',
     background: 'Zum Fortsetzen App öffnen',
-    waitingForWifi: 'Warte auf WLAN',
-    offline: 'Warte auf Verbindung',
+    waitingForWifi: 'Warten auf WLAN',
+    offline: 'Warten auf Verbindung',
     meteredWifi: 'Dieses WLAN kann Geld kosten',
-    meteredWifiDeclined: 'Warte auf WLAN',
+    meteredWifiDeclined: 'Warten auf WLAN',
   },
   metered: {
     question: 'Es scheint ein Hotspot zu sein. {{size}} darüber senden?',
@@ -41,15 +41,15 @@ export const uploads: typeof english = {
   notes: {
     interrupted: 'Unter Erfassen fortsetzen oder beenden.',
     analyzing: 'Die Bilder werden anonymisiert und bewertet.',
-    analysisFailed: 'Die Auswertung brach ab. Ihr Upload ist sicher.',
+    analysisFailed: 'Die Auswertung brach ab. Ihr Upload ist gesichert.',
     exhausted_one:
-      '{{count, number}} Bild wurde nicht hochgeladen. Es ist auf diesem Telefon sicher.',
+      '{{count, number}} Bild wurde nicht hochgeladen. Es ist auf diesem Telefon gesichert.',
     exhausted_other:
-      '{{count, number}} Bilder wurden nicht hochgeladen. Sie sind auf diesem Telefon sicher.',
+      '{{count, number}} Bilder wurden nicht hochgeladen. Sie sind auf diesem Telefon gesichert.',
     unconfirmed:
-      'Der Upload wurde nicht bestätigt. Die Bilder sind auf diesem Telefon sicher.',
+      'Der Upload wurde nicht bestätigt. Die Bilder sind auf diesem Telefon gesichert.',
     refused:
-      'Der Server hat den Upload abgelehnt. Die Bilder sind auf diesem Telefon sicher. Hilft Wiederholen nicht, informieren Sie Ihre Verwaltung.',
+      'Der Server hat den Upload abgelehnt. Die Bilder sind auf diesem Telefon gesichert. Hilft Wiederholen nicht, informieren Sie Ihren Admin.',
     damaged:
       'Einige Positionen sind nicht lesbar. Die Bilder bleiben auf diesem Telefon. Wiederholen sendet alle mit Position.',
     lost_one:

@@ -8,7 +8,7 @@ export const workOrders: typeof english = {
     sign: 'Schild',
     drain: 'Ablauf',
     vegetation: 'Bewuchs',
-    guardrail: 'Leitplanke',
+    guardrail: 'Schutzplanke',
     other: 'Sonstiges',
   },
   priorities: {
@@ -102,7 +102,7 @@ export const workOrders: typeof english = {
     denied: {
       title: 'Der Standort ist nicht verfügbar',
       message:
-        'Schalten Sie den Standort ein und erlauben Sie ihn für Kerbline. Die Markierung können Sie immer auch von Hand setzen.',
+        'Schalten Sie den Standort ein und erlauben Sie ihn für Kerbline. Die Stecknadel können Sie immer auch von Hand setzen.',
     },
   },
   sync: {
@@ -117,10 +117,11 @@ export const workOrders: typeof english = {
     savedOnPhone: 'Auf diesem Telefon gespeichert',
     reasons: {
       offline:
-        'Sie sind offline. Ihre Änderungen sind sicher und werden im WLAN gesendet.',
+        'Sie sind offline. Ihre Änderungen sind gesichert und werden im WLAN gesendet.',
       waitingForWifi: 'Wird im WLAN gesendet.',
       attachments: 'Anhänge folgen im WLAN.',
-      failed: 'Der Server hat nicht geantwortet. Ihre Änderungen sind sicher.',
+      failed:
+        'Der Server hat nicht geantwortet. Ihre Änderungen sind gesichert.',
     },
     decisions_one: '{{count}} Auftrag braucht Ihre Entscheidung',
     decisions_other: '{{count}} Aufträge brauchen Ihre Entscheidung',
@@ -151,12 +152,12 @@ export const workOrders: typeof english = {
       locationRequired: 'Setzen Sie den Standort auf der Karte.',
     },
     setOnMap: 'Auf Karte setzen',
-    dragHint: 'Markierung halten und ziehen',
+    dragHint: 'Nadel halten und ziehen',
     adjustOnMap: 'Auf großer Karte anpassen',
-    noPosition: 'Keine GPS-Position. Setzen Sie die Markierung von Hand.',
+    noPosition: 'Keine GPS-Position. Setzen Sie die Stecknadel von Hand.',
     duplicate: {
       title: 'Schon gemeldet?',
-      message: '„{{title}}“ ist {{distance}} von hier offen.',
+      message: '„{{title}}“ ist noch offen, {{distance}} von hier.',
       view: 'Ansehen',
       viewOrder: 'Diesen Auftrag ansehen',
       saveAnyway: 'Trotzdem speichern',
@@ -165,11 +166,11 @@ export const workOrders: typeof english = {
   picker: {
     title: 'Standort',
     mapLabel: 'Karte zum Platzieren des Auftrags',
-    pin: 'Markierung des Auftrags',
+    pin: 'Stecknadel des Auftrags',
     placeHint: 'Tippen Sie auf die Stelle in der Karte',
-    moveHint: 'Tippen Sie auf die Karte oder ziehen Sie die Markierung',
+    moveHint: 'Tippen Sie auf die Karte oder ziehen Sie die Stecknadel',
     confirm: 'Standort übernehmen',
-    useMyLocation: 'Markierung auf meinen Standort setzen',
+    useMyLocation: 'Stecknadel auf meinen Standort setzen',
   },
   photos: {
     count: '{{photoCount}} von {{maxCount}}',
@@ -183,7 +184,8 @@ export const workOrders: typeof english = {
     placeholders: {
       offline: 'Sichtbar, sobald Sie online sind',
       notUploaded: 'Noch nicht hochgeladen',
-      notAnonymized: 'Sichtbar, sobald das Befahrungsbild anonymisiert ist',
+      notAnonymized:
+        'Das Befahrungsbild ist noch nicht anonymisiert oder wurde zurückgezogen',
       failed: 'Das Foto wurde nicht geladen',
     },
   },
@@ -271,12 +273,13 @@ export const workOrders: typeof english = {
     deleted: 'Gelöscht',
     identical: 'Beide Fassungen haben denselben Inhalt.',
     explanation:
-      '„Meine behalten“ sendet nur, was Sie geändert haben. Die übrigen Änderungen bleiben.',
+      '„Meine Fassung behalten“ sendet nur, was Sie geändert haben. Die übrigen Änderungen bleiben.',
     deletedExplanation:
-      '„Meine behalten“ speichert Ihre Fassung als neuen Auftrag.',
-    keepMine: 'Meine behalten',
-    keepServer: 'Server behalten',
-    bannerMessage: 'Ihre Änderung ist sicher. Wählen Sie, welche Fassung gilt.',
+      '„Meine Fassung behalten“ speichert Ihre Fassung als neuen Auftrag.',
+    keepMine: 'Meine Fassung behalten',
+    keepServer: 'Serverfassung behalten',
+    bannerMessage:
+      'Ihre Änderung ist gesichert. Wählen Sie, welche Fassung gilt.',
   },
   refusal: {
     title: 'Ihre Änderung wurde abgelehnt',

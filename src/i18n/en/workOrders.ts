@@ -174,7 +174,7 @@ export const workOrders = {
     placeholders: {
       offline: 'Shown when you are online',
       notUploaded: 'Not uploaded yet',
-      notAnonymized: 'Shown once the survey image is anonymized',
+      notAnonymized: 'The survey image is not anonymized yet, or was withdrawn',
       failed: 'The photo did not load',
     },
   },

@@ -13,6 +13,7 @@ import { Button, Icon, Sheet, Typography, type IconName } from '../../common';
 import { listFieldGroups, type FieldGroup } from '../fieldGroups';
 import { useSaveAction } from '../useSaveAction';
 import { FieldValue } from './FieldValue';
+import { RemoteChange } from './RemoteChange';
 
 interface ConflictSheetProps {
   /** The order in conflict; undefined closes the sheet. */
@@ -148,6 +149,7 @@ export function ConflictSheet({
       <Typography variant="label" numberOfLines={2}>
         {entry.order.title}
       </Typography>
+      <RemoteChange record={entry.record} />
       {!isNarrow && <VersionComparison entry={entry} />}
       <Typography variant="caption" color="onSurfaceVariant">
         {isDeleted

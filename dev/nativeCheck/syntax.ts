@@ -4,6 +4,9 @@ import path from 'node:path';
 import { project } from 'xcode';
 import { runCommand } from './commands';
 
+/** The package's `bin`. npm 10 leaves no link to it in node_modules/.bin. */
+const AST_GREP_PATH = 'node_modules/@ast-grep/cli/ast-grep';
+
 interface SyntaxMatch {
   file: string;
   range: { start: { line: number } };
@@ -21,7 +24,7 @@ export function checkSourceSyntax(
     rule: { kind: 'ERROR' },
   };
   const matches: SyntaxMatch[] = JSON.parse(
-    runCommand('node_modules/.bin/ast-grep', [
+    runCommand(AST_GREP_PATH, [
       'scan',
       '--json=compact',
       `--inline-rules=${JSON.stringify(rule)}`,

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { systemClock, type Clock } from '../../src/platform/clock/clock';
+import { version } from '../../package.json';
 import type { Device } from '../../src/platform/device/device';
 import type { LifecycleState } from '../../src/platform/lifecycle/lifecycle';
 import type { Gravity } from '../../src/platform/motion/motion';
@@ -67,7 +68,7 @@ function createHardware(
 ): FakeHardware {
   const device: Device = {
     os: 'android',
-    appVersion: '1.0.0',
+    appVersion: version,
     locales: ['en-GB'],
     usesMetricSystem: true,
     hideLaunchScreen() {},

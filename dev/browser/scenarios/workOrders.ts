@@ -22,9 +22,10 @@ export const scenarios: Scenario[] = [
 
       await tap('Filter');
       await waitForText('Show 40 orders');
+      await capture('filter', ['small', 'largeText']);
       await tap('High');
       await tap('Urgent');
-      await capture('filter', ['small', 'largeText']);
+      await capture('filter-active');
       await tap(/^Show \d+ orders$/);
 
       await tap('Search');

@@ -121,8 +121,8 @@ export const assess: typeof english = {
   confirmStop: {
     title: 'Aufnahme beenden?',
     message: 'Die Befahrung wird gespeichert und zum Hochladen vorgemerkt.',
-    stop: 'Beenden und speichern',
-    cancel: 'Weiter aufnehmen',
+    stop: 'Beenden',
+    cancel: 'Fortsetzen',
   },
   outcomes: {
     empty: {

@@ -60,7 +60,7 @@ export const results: typeof english = {
     title: 'Straßenzustand',
     distance: 'Strecke',
     images: 'Bilder',
-    coverage: 'Abdeckung',
+    coverage: 'Erfasst',
     damage: 'Schäden',
     worstSegments: 'Schlechteste Abschnitte',
     tapHint: 'Oder auf die Strecke tippen',
@@ -90,8 +90,7 @@ export const results: typeof english = {
     },
     analysisFailed: {
       title: 'Auswertung abgebrochen',
-      message:
-        'Die Bilder sind angekommen. Wer gefahren ist, kann die Auswertung neu starten.',
+      message: 'Die Bilder sind auf dem Server gesichert.',
     },
   },
   viewer: {

@@ -37,7 +37,7 @@ export const uploads: typeof english = {
   },
   grade: 'Note {{grade}}',
   notRated: 'Nicht bewertet',
-  coverage: 'Abdeckung {{percent}}',
+  coverage: '{{percent}} erfasst',
   notes: {
     interrupted: 'Unter Erfassen fortsetzen oder beenden.',
     analyzing: 'Die Bilder werden anonymisiert und bewertet.',

@@ -85,7 +85,7 @@ export const results = {
     },
     analysisFailed: {
       title: 'The analysis stopped',
-      message: 'The images arrived. The driver can start it again.',
+      message: 'The images are safe on the server.',
     },
   },
   viewer: {

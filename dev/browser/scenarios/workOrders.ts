@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
 
       await tap('Filter');
       await waitForText('Show 40 orders');
-      await capture('filter', ['small', 'largeText']);
+      await capture('filter', ['small', 'landscape', 'largeText']);
       await tap('High');
       await tap('Urgent');
       await capture('filter-active');

@@ -55,7 +55,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   // The Bluetooth button can open another screen at any time, which the sheet must not cover.
@@ -97,7 +97,9 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       {...SHEET_SURFACE_PROPS}
-      topInset={topInset + spacing.sm}
+      topInset={topInset}
+      // After a rotation, the library does not move a sheet that would fill its whole container.
+      maxDynamicContentSize={height - topInset - spacing.sm}
       onDismiss={handleDismiss}
       backdropComponent={Backdrop}
       style={{

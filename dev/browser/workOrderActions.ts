@@ -9,9 +9,6 @@ import { renderPhoto } from '../world/frames/renderPhoto';
 import { getStreetPosition } from '../world/town';
 import type { ScenarioContext } from './scenario';
 
-/** The bottom sheet library reads a shared value in render when a variant changes the insets of an open sheet. */
-export const SHEET_RESIZE_WARNING = /\[Reanimated\] Reading from `value`/;
-
 /** Opens the tab and waits for the first sync. */
 export async function openWorkOrders({
   tap,

@@ -1,6 +1,6 @@
 import { buildAttachmentKey, MAX_DESCRIPTION_LENGTH } from '@kerbline/contract';
 import type { Scenario } from '../scenario';
-import { openOrder, SHEET_RESIZE_WARNING } from '../workOrderActions';
+import { openOrder } from '../workOrderActions';
 
 const LONGEST_TITLE =
   'Fahrbahnübergangskonstruktion at the northern abutment has come loose once again';
@@ -89,7 +89,6 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'conflict',
-    expectedConsoleMessages: [SHEET_RESIZE_WARNING],
     async run(context) {
       const { capture, control, fill, tap, waitForText } = context;
       const editRemotely = await openOrder(context);

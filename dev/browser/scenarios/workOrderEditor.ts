@@ -61,6 +61,22 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'drag-pin',
+    async run({ capture, page, tap, waitForText }) {
+      await tap('Work Orders');
+      await tap('New work order');
+      await waitForText('Location · High Street');
+      await page
+        .getByLabel('Work order pin')
+        .dragTo(page.locator('.town-map'), {
+          targetPosition: { x: 252, y: 40 },
+          steps: 5,
+        });
+      await waitForText('Location · Cedar Close');
+      await capture('pin-dragged');
+    },
+  },
+  {
     name: 'denied',
     beforeLaunch({ platform }) {
       platform.permissions.setStatus('location', 'blocked');

@@ -1,6 +1,6 @@
 import { holdRequests } from '../holdRequests';
 import type { Scenario } from '../scenario';
-import { openWorkOrders, SHEET_RESIZE_WARNING } from '../workOrderActions';
+import { openWorkOrders } from '../workOrderActions';
 
 const FIRESTORE_STREAM_PATTERN = /Firestore\/Listen/;
 
@@ -8,7 +8,6 @@ export const scenarios: Scenario[] = [
   {
     name: 'list',
     seed: ['roads', 'workOrders'],
-    expectedConsoleMessages: [SHEET_RESIZE_WARNING],
     async run(context) {
       const { capture, fill, tap, waitForText } = context;
       await openWorkOrders(context);

@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+export const FIRESTORE_STREAM_PATTERN = /Firestore\/Listen/;
+
 /** Delays the requests that match `urlPattern` until the returned function is called. */
 export async function holdRequests(
   page: Page,

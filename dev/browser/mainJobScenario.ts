@@ -2,6 +2,7 @@ import { CAPTURE_INTERVAL_M, inspectionSchema } from '@kerbline/contract';
 import assert from 'node:assert/strict';
 import { fetchSignInCode } from '../backend/inboxClient';
 import { SERVER_TIMEOUT_MS, type Scenario } from './scenario';
+import { startAndDrive } from './surveyActions';
 
 const DRIVE_DISTANCE_M = 60;
 /** The first fix after the vehicle starts to move arrives up to a second, or 8 m, later. */
@@ -12,7 +13,9 @@ export const mainJobScenario: Scenario = {
   name: 'main-job',
   member: null,
   beforeLaunch: phone => phone.setConnection('cellular'),
-  async run({ admin, capture, control, fill, organisation, tap, waitForText }) {
+  async run(context) {
+    const { admin, capture, control, fill, organisation, tap, waitForText } =
+      context;
     const { email } = organisation.members.driver;
     await fill('Work e-mail', email);
     await tap('Send code');
@@ -21,12 +24,7 @@ export const mainJobScenario: Scenario = {
     await waitForText('Start', SERVER_TIMEOUT_MS);
 
     await fill(/^Inspection name/, 'Test drive');
-    await tap('Start');
-    await waitForText('Recording');
-    await control(async (phone, distanceM) => {
-      await phone.drive(distanceM);
-      await phone.park();
-    }, DRIVE_DISTANCE_M);
+    await startAndDrive(context, DRIVE_DISTANCE_M);
     await tap('Stop');
     await waitForText('Waiting for Wi-Fi');
 

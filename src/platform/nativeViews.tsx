@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CameraViewProps } from './camera/camera';
 import { NativeCameraView } from './camera/NativeCameraView';
-import type { MapViewProps } from './map/map';
 import { NativeMapView } from './map/NativeMapView';
+import { UnavailableMapView } from './map/UnavailableMapView';
 import { useNativeGravity } from './motion/nativeGravity';
 import type { Platform, PlatformViews } from './platform';
-
-function UnavailableMapView({
-  style,
-  unavailableContent,
-}: MapViewProps): ReactElement {
-  return <View style={style}>{unavailableContent}</View>;
-}
 
 export function createNativeViews(
   { device, lifecycle }: Pick<Platform, 'device' | 'lifecycle'>,

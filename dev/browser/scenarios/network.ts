@@ -2,7 +2,7 @@ import { buildSampleResults } from '../../fakes/sampleResults';
 import { storeSampleResults } from '../../seed/storeSampleResults';
 import { createRoute } from '../../world/route';
 import { getTownLoop } from '../../world/town';
-import { holdRequests } from '../holdRequests';
+import { FIRESTORE_STREAM_PATTERN, holdRequests } from '../holdRequests';
 import type { Scenario, ScenarioContext, UserActions } from '../scenario';
 
 async function openNetworkMap({ tap }: UserActions): Promise<void> {
@@ -116,7 +116,7 @@ export const scenarios: Scenario[] = [
 
       const releaseRequests = await holdRequests(
         context.page,
-        /Firestore\/Listen/,
+        FIRESTORE_STREAM_PATTERN,
       );
       await control(phone => phone.setConnection('wifi'));
       await waitForText('Loading');

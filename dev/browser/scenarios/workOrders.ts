@@ -1,8 +1,6 @@
-import { holdRequests } from '../holdRequests';
+import { FIRESTORE_STREAM_PATTERN, holdRequests } from '../holdRequests';
 import type { Scenario } from '../scenario';
 import { openWorkOrders } from '../workOrderActions';
-
-const FIRESTORE_STREAM_PATTERN = /Firestore\/Listen/;
 
 export const scenarios: Scenario[] = [
   {

@@ -5,6 +5,7 @@ import type { CameraViewProps } from '../../../src/platform/camera/camera';
 import { systemClock } from '../../../src/platform/clock/clock';
 import type { PlatformViews } from '../../../src/platform/platform';
 import type { MapViewProps } from '../../../src/platform/map/map';
+import { UnavailableMapView } from '../../../src/platform/map/UnavailableMapView';
 import { createFakeViews } from '../../fakes/views/createFakeViews';
 import { useFakeCameraSession } from '../../fakes/views/useFakeCameraSession';
 import { waitForDelay } from '../../fakes/VirtualClock';
@@ -54,7 +55,7 @@ export function createBrowserViews(
     return phone.hasMapsKey ? (
       <TownMapView {...props} />
     ) : (
-      <View style={props.style}>{props.unavailableContent}</View>
+      <UnavailableMapView {...props} />
     );
   }
 

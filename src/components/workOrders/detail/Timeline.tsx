@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWorkOrderEvents } from '../../../hooks/useWorkOrders';
+import { hasSynced } from '../../../services/workOrders/workOrderRecord';
 import type { WorkOrderEntry } from '../../../services/workOrders/workOrderRepository';
 import { sizes } from '../../../theme';
 import { Banner, RowGroup, SkeletonBlock } from '../../common';
@@ -24,7 +25,7 @@ export function Timeline({
   } = useWorkOrderEvents(order);
   const hasUnsentEdit =
     record.pendingEdit !== null || record.sentMutation !== null;
-  const serverCopy = record.base.version > 0 ? record.base : null;
+  const serverCopy = hasSynced(record) ? record.base : null;
   return (
     <RowGroup title={t('history.title')}>
       <View>
